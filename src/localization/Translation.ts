@@ -1,0 +1,6 @@
+/** The keys of an English catalogue, with any string as each value. */
+export type Translation<Catalogue> = {
+  [Key in keyof Catalogue]: Catalogue[Key] extends string
+    ? string
+    : Translation<Catalogue[Key]>;
+};

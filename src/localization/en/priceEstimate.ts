@@ -1,0 +1,1 @@
+export const priceEstimate = {} as const;

@@ -1,0 +1,9 @@
+export function createFakeClipboard() {
+  const copiedTexts: string[] = [];
+  return {
+    copiedTexts,
+    copyText: (text: string) => {
+      copiedTexts.push(text);
+    },
+  };
+}

@@ -26,7 +26,10 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number>;
   readBase64(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
-  /** `source` is an absolute path or a URI from `PhotoPicker` or `PhotoResizer`. */
+  /**
+   * `source` is an absolute path or a URI from `PhotoPicker` or `PhotoResizer`.
+   * `destinationPath` must not exist.
+   */
   copyFile(source: string, destinationPath: string): Promise<void>;
   /** Moves a file or directory. `destinationPath` must not exist. */
   movePath(sourcePath: string, destinationPath: string): Promise<void>;

@@ -1,3 +1,5 @@
+export const LOCATION_TIMEOUT_MS = 8000;
+
 export interface Coordinates {
   latitude: number;
   longitude: number;

@@ -1,0 +1,13 @@
+import {version} from '../../package.json';
+import type {DeviceInfo} from '../../src/device/DeviceInfo';
+
+const TABLET_MIN_EDGE = 600;
+
+export function createBrowserDeviceInfo(): DeviceInfo {
+  return {
+    appVersion: version,
+    isTablet:
+      Math.min(window.innerWidth, window.innerHeight) >= TABLET_MIN_EDGE,
+    languageCodes: navigator.languages.map(tag => tag.replace(/-.*/, '')),
+  };
+}

@@ -1,0 +1,21 @@
+import type {Coordinates} from '../../device/LocationProvider';
+import {
+  containsPoint,
+  projectBoundingBox,
+  projectCoordinates,
+} from './projection';
+
+export const MIN_ZOOM = 4;
+export const MAX_ZOOM = 13;
+
+/** India's bounding box in world units. The camera's centre stays inside it. */
+export const COVERAGE = projectBoundingBox({
+  south: 6.5,
+  west: 68,
+  north: 37.2,
+  east: 97.5,
+});
+
+export function isWithinCoverage(coordinates: Coordinates): boolean {
+  return containsPoint(COVERAGE, projectCoordinates(coordinates));
+}

@@ -12,7 +12,10 @@ export const colors = {
   success: '#4ADE80',
   warning: '#D1A908',
   danger: '#FF8A8A',
+  successOnLight: '#15803D',
   dangerOnLight: '#DC3545',
+  /** Rules on the page background and on sheets. */
+  divider: '#222A5A',
   dividerOnLight: '#D1D5DB',
   /** Behind controls that float over a photo. */
   overlay: 'rgba(8, 16, 65, 0.75)',

@@ -9,6 +9,7 @@ export const radii = {
 } as const;
 
 export const sizes = {
+  header: 60,
   button: 55,
   input: 50,
   chip: 36,

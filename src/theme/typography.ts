@@ -11,7 +11,9 @@ export const typography = {
   title: {fontFamily: fonts.bold, fontSize: 22, lineHeight: 30},
   section: {fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 26},
   cardTitle: {fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22},
+  input: {fontFamily: fonts.medium, fontSize: 15, lineHeight: 22},
   body: {fontFamily: fonts.regular, fontSize: 14, lineHeight: 20},
+  label: {fontFamily: fonts.medium, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 17},
 } as const;
 

@@ -1,1 +1,19 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  seeAll: 'See all',
+  search: 'Search',
+  select: 'Select',
+  loading: 'Loading',
+  noMatches: 'No matches',
+  clearSearch: 'Clear search',
+  clearFilter: 'Clear {{label}}',
+  rating: 'Rated {{rating}} out of 10',
+  photoPosition: 'Photo {{position}} of {{total}}',
+  offline: 'Offline',
+  updated: 'Updated {{time}}',
+  disclaimer: 'General information only, not advice.',
+  estimateDisclaimer: 'An estimate for general information, not advice.',
+} as const;

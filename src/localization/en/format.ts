@@ -1,1 +1,22 @@
-export const format = {} as const;
+export const format = {
+  lakh: 'Lakh',
+  crore: 'Crore',
+  justNow: 'Just now',
+  minutesAgo_one: '{{count}} minute ago',
+  minutesAgo_other: '{{count}} minutes ago',
+  hoursAgo_one: '{{count}} hour ago',
+  hoursAgo_other: '{{count}} hours ago',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  daysAgo: '{{dayCount}} days ago',
+  weekdayNames: 'Sun,Mon,Tue,Wed,Thu,Fri,Sat',
+  monthNames: 'Jan,Feb,Mar,Apr,May,Jun,Jul,Aug,Sep,Oct,Nov,Dec',
+  weekdayDate: '{{weekday}}, {{day}} {{month}}',
+  date: '{{day}} {{month}} {{year}}',
+  monthYear: '{{month}} {{year}}',
+  timeAm: '{{time}} am',
+  timePm: '{{time}} pm',
+  kilometres: '{{value}} km',
+  kilobytes: '{{value}} KB',
+  megabytes: '{{value}} MB',
+} as const;

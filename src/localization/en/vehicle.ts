@@ -1,1 +1,28 @@
-export const vehicle = {} as const;
+export const vehicle = {
+  type: {car: 'Car', bike: 'Bike'},
+  typePlural: {car: 'Cars', bike: 'Bikes'},
+  fuel: {
+    petrol: 'Petrol',
+    diesel: 'Diesel',
+    cng: 'CNG',
+    electric: 'Electric',
+    hybrid: 'Hybrid',
+  },
+  transmission: {manual: 'Manual', automatic: 'Automatic'},
+  ownerOrdinal: {1: '1st', 2: '2nd', 3: '3rd', 4: '4th', 5: '5th'},
+  owner: '{{ordinal}} owner',
+  bodyType: {
+    hatchback: 'Hatchback',
+    sedan: 'Sedan',
+    suv: 'SUV',
+    muv: 'MUV',
+    coupe: 'Coupe',
+    pickup: 'Pickup',
+    commuter: 'Commuter',
+    sports: 'Sports',
+    street: 'Street',
+    cruiser: 'Cruiser',
+    adventure: 'Adventure',
+    scooter: 'Scooter',
+  },
+} as const;

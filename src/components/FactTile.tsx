@@ -1,0 +1,41 @@
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../theme/colors';
+import {radii, spacing} from '../theme/metrics';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+interface FactTileProps {
+  icon: IconName;
+  value: string;
+  label: string;
+}
+
+/** Takes an equal share of its parent row, but never less than its text needs. */
+export function FactTile({icon, value, label}: FactTileProps) {
+  return (
+    <View accessible aria-label={`${label}, ${value}`} style={styles.tile}>
+      <Icon name={icon} size={20} color="accent" />
+      <AppText variant="label" weight="semiBold" style={styles.text}>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 70,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  text: {textAlign: 'center'},
+});

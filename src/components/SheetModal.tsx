@@ -1,0 +1,122 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
+import {colors} from '../theme/colors';
+import {radii, sizes, spacing} from '../theme/metrics';
+
+interface SheetModalProps {
+  onClose: () => void;
+  isSwipeToCloseEnabled: boolean;
+  isFullHeight: boolean;
+  children: ReactNode;
+}
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+/** Adapts the imperative BottomSheetModal for `Sheet`: presented while mounted. */
+export function SheetModal({
+  onClose,
+  isSwipeToCloseEnabled,
+  isFullHeight,
+  children,
+}: SheetModalProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const onCloseRef = useRef<(() => void) | null>(null);
+  const {width: windowWidth} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+
+  // The closing animation outlives this component and must not call onClose.
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  useAndroidBackButton(onClose);
+
+  // pressBehavior 0 keeps the sheet open, so that the caller decides in onClose.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        pressBehavior={0}
+        onPress={requestClose}
+      />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      enablePanDownToClose={isSwipeToCloseEnabled}
+      keyboardBlurBehavior="restore"
+      topInset={insets.top + spacing.gutter}
+      onDismiss={requestClose}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      style={{
+        marginHorizontal: Math.max(0, (windowWidth - sizes.formMaxWidth) / 2),
+      }}>
+      {children}
+    </BottomSheetModal>
+  );
+}
+
+// The library's own background and handle carry untranslated accessibility labels.
+function SheetBackground({style}: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle() {
+  return <View style={styles.handle} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surfaceSheet,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.textSecondary,
+    opacity: 0.5,
+  },
+});

@@ -1,4 +1,4 @@
-/** URLs that leave the app, and URLs that open it. */
+/** URLs that leave the app, and URLs that open it, always as `pahiya://<path>`. */
 export interface AppLinks {
   /** Resolves to false when no installed app handles `url`. */
   openUrl(url: string): Promise<boolean>;

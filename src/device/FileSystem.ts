@@ -15,7 +15,7 @@ export interface DirectoryEntry {
  * with each iOS update, so persist only paths relative to it.
  */
 export interface FileSystem {
-  /** Persistent and excluded from backups. */
+  /** Persistent. Directories created in it are excluded from backups. */
   documentDirectory: string;
   /** The operating system may empty it at any time. */
   cacheDirectory: string;

@@ -1,0 +1,3 @@
+export function createFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}

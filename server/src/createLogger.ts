@@ -1,0 +1,27 @@
+import {DrizzleQueryError} from 'drizzle-orm';
+import {pino, type DestinationStream, type Logger} from 'pino';
+
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino({level, serializers: {error: serializeError}}, destination);
+}
+
+/**
+ * Serializes the `error` field of a log entry. Drizzle's message and PostgreSQL's
+ * `detail` contain query parameters, such as phone numbers, so both are omitted.
+ */
+function serializeError(error: unknown): object {
+  if (error instanceof DrizzleQueryError) {
+    return {query: error.query, ...serializeError(error.cause)};
+  }
+  if (!(error instanceof Error)) {
+    return {message: String(error)};
+  }
+  return {
+    message: error.message,
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack,
+  };
+}

@@ -1,0 +1,29 @@
+import type {EncodedPhoto} from './encodePhoto.js';
+import type {MediaStore} from './MediaStore.js';
+import {getStoreKey, PHOTO_WIDTHS} from './mediaUrls.js';
+import {reportStoreFailure} from './reportStoreFailure.js';
+
+/** Writes every size of the photo that `url` (`/media/<collection>/<id>.jpg`) names. */
+export async function writePhoto(
+  mediaStore: MediaStore,
+  url: string,
+  photo: EncodedPhoto,
+): Promise<void> {
+  await Promise.all([
+    mediaStore.writeFile(getStoreKey(url), photo.fullSize),
+    ...photo.smallerSizes.map(({width, content}) =>
+      mediaStore.writeFile(getStoreKey(url, width), content),
+    ),
+  ]).catch(reportStoreFailure);
+}
+
+export async function deletePhoto(
+  mediaStore: MediaStore,
+  url: string,
+): Promise<void> {
+  await Promise.all(
+    [undefined, ...PHOTO_WIDTHS].map(width =>
+      mediaStore.deleteFile(getStoreKey(url, width)),
+    ),
+  ).catch(reportStoreFailure);
+}

@@ -1,0 +1,42 @@
+import {once} from 'node:events';
+import {createServer, type RequestListener} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import type {AppContext} from './context.js';
+
+const DRAIN_TIMEOUT_MS = 10_000;
+
+/** Longer than the 60 s idle timeout of common reverse proxies. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface RunningServer {
+  port: number;
+  /** Finishes open requests and jobs, then closes the database. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(
+  context: AppContext,
+  app: RequestListener,
+  address: {host: string; port: number},
+): Promise<RunningServer> {
+  const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
+  await once(server.listen(address), 'listening');
+
+  async function stop(): Promise<void> {
+    const closed = once(server.close(), 'close');
+    // A keep-alive connection stays open after its last response ends.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+    const drainTimer = setTimeout(
+      () => server.closeAllConnections(),
+      DRAIN_TIMEOUT_MS,
+    );
+    await Promise.allSettled(context.shutdownTasks.map(runTask => runTask()));
+    await closed;
+    clearInterval(idleTimer);
+    clearTimeout(drainTimer);
+    await context.jobQueue.stop({timeout: DRAIN_TIMEOUT_MS});
+    await context.db.$client.end();
+  }
+
+  return {port: (server.address() as AddressInfo).port, stop};
+}

@@ -1,0 +1,51 @@
+const preset = require('@react-native/jest-preset');
+
+/** Packages that publish ES modules, JSX or TypeScript, which Node cannot load. */
+const untranspiledPackages = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+const sharedConfig = {
+  // Jest names its transform cache after `id`, so both projects share one.
+  id: 'pahiya',
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: '<rootDir>/test/support/jest/resolveModule.js',
+  transform: {
+    ...preset.transform,
+    '^.+\\.(js|ts|tsx)$': '<rootDir>/test/support/jest/babelTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/support/jest/mockLibraries.ts',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/jest/setUpNativeLayout.ts',
+    '<rootDir>/test/support/jest/setUpTestingLibrary.ts',
+    '<rootDir>/test/support/jest/failOnConsoleOutput.ts',
+  ],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  // RTK Query's cache expiry timers outlive a test file by a minute.
+  forceExit: true,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/acceptance/'],
+    },
+  ],
+};

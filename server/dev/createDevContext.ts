@@ -5,6 +5,7 @@ import {createLogger} from '../src/createLogger.js';
 import {openDatabase} from '../src/db/database.js';
 import {migrateDatabase} from '../src/db/migrateDatabase.js';
 import {openMediaStore} from '../src/media/openMediaStore.js';
+import {DEFAULT_SMS_SETTINGS} from '../src/sms/smsSettings.js';
 import {createDatabaseIfAbsent} from './databaseAdmin.js';
 import {TEST_OTP_CODE} from './testLogins.js';
 
@@ -22,6 +23,7 @@ export async function createDevContext(options: {
       publicUrl: 'http://127.0.0.1',
       authSecret: 'development-secret-that-protects-nothing',
       trustProxyHops: 0,
+      sms: DEFAULT_SMS_SETTINGS,
     },
     db: openDatabase(options.databaseUrl, logger),
     clock: {now: () => new Date()},

@@ -1,6 +1,8 @@
 import {existsSync} from 'node:fs';
 import {fileURLToPath} from 'node:url';
 import {z} from 'zod';
+import {DEFAULT_SMS_SETTINGS} from './sms/smsSettings.js';
+import {SMS_TEMPLATE_NAMES} from './sms/smsTemplates.js';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url));
 
@@ -8,6 +10,26 @@ const wholeNumber = z
   .string()
   .regex(/^\d+$/, 'must be a whole number')
   .transform(Number);
+
+const dailyCap = wholeNumber.pipe(z.number().min(1, 'must be at least 1'));
+
+const {signInCodeCaps, notificationCaps} = DEFAULT_SMS_SETTINGS;
+
+/** `signInCode=1107…,listingApproved=1107…` */
+const smsTemplateIds = z
+  .string()
+  .transform(text =>
+    Object.fromEntries(text.split(',').map(pair => pair.trim().split('='))),
+  )
+  .pipe(
+    z.partialRecord(
+      z.enum(SMS_TEMPLATE_NAMES),
+      z
+        .string('must give an id after each name')
+        .regex(/^\d+$/, 'must have numeric ids'),
+      `must be name=id pairs with names from ${SMS_TEMPLATE_NAMES.join(', ')}`,
+    ),
+  );
 
 export const environmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -30,6 +52,15 @@ export const environmentSchema = z.object({
     .url({protocol: /^https?$/, error: 'must be an http(s):// URL'})
     .includes('{phone}', 'must contain {phone}')
     .includes('{text}', 'must contain {text}'),
+  SMS_TEMPLATE_IDS: smsTemplateIds.default({}),
+  SMS_DAILY_CODES_PER_RECIPIENT: dailyCap.default(signInCodeCaps.perRecipient),
+  SMS_DAILY_CODES_PER_SERVER: dailyCap.default(signInCodeCaps.perServer),
+  SMS_DAILY_NOTIFICATIONS_PER_RECIPIENT: dailyCap.default(
+    notificationCaps.perRecipient,
+  ),
+  SMS_DAILY_NOTIFICATIONS_PER_SERVER: dailyCap.default(
+    notificationCaps.perServer,
+  ),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -4,6 +4,7 @@ import type {Database} from './db/database.js';
 import type {ResponseCache} from './http/responseCache.js';
 import type {MediaStore} from './media/MediaStore.js';
 import type {SmsSender} from './sms/SmsSender.js';
+import type {SmsSettings} from './sms/smsSettings.js';
 
 export interface Clock {
   now(): Date;
@@ -13,6 +14,7 @@ export interface ServerSettings {
   publicUrl: string;
   authSecret: string;
   trustProxyHops: number;
+  sms: SmsSettings;
 }
 
 /** What an entry point supplies: real services, stubs or fakes. */

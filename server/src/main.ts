@@ -21,6 +21,17 @@ runCommand(async () => {
       publicUrl: environment.PUBLIC_URL,
       authSecret: environment.AUTH_SECRET,
       trustProxyHops: environment.TRUST_PROXY_HOPS,
+      sms: {
+        signInCodeCaps: {
+          perRecipient: environment.SMS_DAILY_CODES_PER_RECIPIENT,
+          perServer: environment.SMS_DAILY_CODES_PER_SERVER,
+        },
+        notificationCaps: {
+          perRecipient: environment.SMS_DAILY_NOTIFICATIONS_PER_RECIPIENT,
+          perServer: environment.SMS_DAILY_NOTIFICATIONS_PER_SERVER,
+        },
+        templateIds: environment.SMS_TEMPLATE_IDS,
+      },
     },
     db: openDatabase(
       environment.DATABASE_URL,

@@ -7,6 +7,7 @@ import {createLogger} from '../../src/createLogger.js';
 import {openDatabase} from '../../src/db/database.js';
 import {jobs} from '../../src/jobs/jobs.js';
 import {openMediaStore} from '../../src/media/openMediaStore.js';
+import {DEFAULT_SMS_SETTINGS} from '../../src/sms/smsSettings.js';
 import {startServer} from '../../src/startServer.js';
 import {createFakeClock} from './createFakeClock.js';
 import {createFakeSmsSender} from './createFakeSmsSender.js';
@@ -33,6 +34,7 @@ export async function setUpTestServer() {
       publicUrl: 'https://pahiya.test',
       authSecret: 'a'.repeat(32),
       trustProxyHops: 1,
+      sms: DEFAULT_SMS_SETTINGS,
     },
     db,
     clock,

@@ -1,0 +1,3 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const limits = {} as const;

@@ -1,0 +1,537 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/brands": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Every brand, by name */
+        get: operations["listBrands"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Filtered models: launched and upcoming ones, unless `status` is given */
+        get: operations["listModels"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/models/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A model with its variants, colours, photos and similar models */
+        get: operations["getModel"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/variants": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Variants with their models, in the order of `ids`; unknown ids are omitted */
+        get: operations["listVariants"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/media/{collection}/{fileName}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** A photo or brochure; `width` picks the smallest stored size that covers it */
+        get: operations["getMediaFile"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Answers 200 only while the database does */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/cities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Every city, largest first */
+        get: operations["listCities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        Brand: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            vehicleType: components["schemas"]["VehicleType"];
+            logoUrl: string | null;
+        };
+        /** @enum {string} */
+        VehicleType: "car" | "bike";
+        ErrorResponse: {
+            errorCode: components["schemas"]["ErrorCode"];
+            message: string;
+            fieldErrors?: {
+                [key: string]: components["schemas"]["FieldError"];
+            };
+        };
+        /** @enum {string} */
+        ErrorCode: "MALFORMED_REQUEST" | "UNAUTHENTICATED" | "FORBIDDEN" | "ACCOUNT_SUSPENDED" | "ENQUIRY_BLOCKED" | "NOT_FOUND" | "ID_CONFLICT" | "VERSION_CONFLICT" | "STATUS_CONFLICT" | "ALREADY_EXISTS" | "RECORD_IN_USE" | "OWN_CONTENT" | "LISTING_UNAVAILABLE" | "MODEL_NOT_LAUNCHED" | "REVIEW_EXISTS" | "BOOKING_LIMIT_REACHED" | "CANCELLATION_CLOSED" | "PAYLOAD_TOO_LARGE" | "VALIDATION_FAILED" | "PHOTO_INVALID" | "OTP_INVALID" | "OTP_EXPIRED" | "RATE_LIMITED" | "INTERNAL_ERROR" | "SERVICE_UNAVAILABLE" | "SMS_UNAVAILABLE";
+        FieldError: {
+            /** @enum {string} */
+            errorCode: "REQUIRED" | "INVALID" | "TOO_SMALL" | "TOO_LARGE" | "NOT_FOUND";
+            message: string;
+        };
+        ModelSummary: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            brandId: string;
+            brandName: string;
+            name: string;
+            vehicleType: components["schemas"]["VehicleType"];
+            bodyType: components["schemas"]["BodyType"];
+            status: components["schemas"]["ModelStatus"];
+            /** Format: date */
+            expectedLaunch: string | null;
+            priceMin: number | null;
+            priceMax: number | null;
+            editorRating: number | null;
+            coverUrl: string | null;
+            fuels: components["schemas"]["Fuel"][];
+            maxMileageKmpl: number | null;
+            maxRangeKm: number | null;
+        };
+        /** @enum {string} */
+        BodyType: "hatchback" | "sedan" | "suv" | "muv" | "coupe" | "pickup" | "commuter" | "sports" | "street" | "cruiser" | "adventure" | "scooter";
+        /** @enum {string} */
+        ModelStatus: "launched" | "upcoming" | "discontinued";
+        /** @enum {string} */
+        Fuel: "petrol" | "diesel" | "cng" | "electric" | "hybrid";
+        ModelDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            brandId: string;
+            brandName: string;
+            name: string;
+            vehicleType: components["schemas"]["VehicleType"];
+            bodyType: components["schemas"]["BodyType"];
+            status: components["schemas"]["ModelStatus"];
+            /** Format: date */
+            expectedLaunch: string | null;
+            priceMin: number | null;
+            priceMax: number | null;
+            editorRating: number | null;
+            coverUrl: string | null;
+            fuels: components["schemas"]["Fuel"][];
+            maxMileageKmpl: number | null;
+            maxRangeKm: number | null;
+            editorVerdict: string | null;
+            pros: string[];
+            cons: string[];
+            brochureUrl: string | null;
+            shareUrl: string;
+            /** Format: date-time */
+            updatedAt: string;
+            variants: components["schemas"]["Variant"][];
+            colours: components["schemas"]["Colour"][];
+            photos: components["schemas"]["Photo"][];
+            reviewSummary: components["schemas"]["ReviewSummary"];
+            similarModels: components["schemas"]["ModelSummary"][];
+        };
+        Variant: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            modelId: string;
+            name: string;
+            fuel: components["schemas"]["Fuel"];
+            transmission: components["schemas"]["Transmission"];
+            exShowroomPrice: number;
+            engineCc: number | null;
+            motorKw: number | null;
+            lengthMm: number | null;
+            seatCount: number | null;
+            mileageKmpl: number | null;
+            rangeKm: number | null;
+            specs: {
+                [key: string]: {
+                    label: string;
+                    value: string;
+                    unit: string;
+                }[];
+            };
+        };
+        /** @enum {string} */
+        Transmission: "manual" | "automatic";
+        Colour: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            hex: string;
+            photoUrl: string | null;
+        };
+        Photo: {
+            /** Format: uuid */
+            id: string;
+            url: string;
+            width: number;
+            height: number;
+            order: number;
+            credit: string | null;
+        };
+        ReviewSummary: {
+            reviewCount: number;
+            averageStars: number | null;
+            /** @description Review counts for 1 to 5 stars */
+            starCounts: number[];
+        };
+        VariantWithModel: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            modelId: string;
+            name: string;
+            fuel: components["schemas"]["Fuel"];
+            transmission: components["schemas"]["Transmission"];
+            exShowroomPrice: number;
+            engineCc: number | null;
+            motorKw: number | null;
+            lengthMm: number | null;
+            seatCount: number | null;
+            mileageKmpl: number | null;
+            rangeKm: number | null;
+            specs: {
+                [key: string]: {
+                    label: string;
+                    value: string;
+                    unit: string;
+                }[];
+            };
+            model: components["schemas"]["ModelSummary"];
+        };
+        City: {
+            id: string;
+            name: string;
+            stateCode: string;
+            stateName: string;
+            lat: number;
+            lng: number;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    listBrands: {
+        parameters: {
+            query?: {
+                vehicleType?: components["schemas"]["VehicleType"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Brand"][];
+                        nextCursor: null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listModels: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                vehicleType?: components["schemas"]["VehicleType"];
+                ids?: string[];
+                brandId?: string[];
+                bodyType?: components["schemas"]["BodyType"][];
+                fuel?: components["schemas"]["Fuel"][];
+                priceMin?: number | null;
+                priceMax?: number | null;
+                status?: components["schemas"]["ModelStatus"][];
+                sort?: "popular" | "priceAsc" | "priceDesc" | "rating" | "launchDate";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ModelSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getModel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModelDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listVariants: {
+        parameters: {
+            query: {
+                ids: string[];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["VariantWithModel"][];
+                        nextCursor: null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getMediaFile: {
+        parameters: {
+            query?: {
+                width?: number;
+            };
+            header?: never;
+            path: {
+                collection: "editorial" | "listings" | "brochures";
+                fileName: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "*/*": string;
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        status: "ok";
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listCities: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["City"][];
+                        nextCursor: null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -66,7 +66,5 @@ const styles = StyleSheet.create({
     fontSize: typography.input.fontSize,
     color: colors.textPrimary,
     includeFontPadding: false,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

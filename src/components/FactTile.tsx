@@ -10,7 +10,7 @@ interface FactTileProps {
   label: string;
 }
 
-/** Takes an equal share of its parent row, but never less than its text needs. */
+/** Shares its parent row with other tiles; one with long text is wider. */
 export function FactTile({icon, value, label}: FactTileProps) {
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.tile}>
@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 70,
     alignItems: 'center',
     gap: 3,
     paddingVertical: spacing.sm,
@@ -37,5 +36,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  text: {textAlign: 'center'},
+  text: {minWidth: 60, textAlign: 'center'},
 });

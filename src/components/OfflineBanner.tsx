@@ -25,6 +25,14 @@ export function OfflineBanner({fetchedAt}: OfflineBannerProps) {
     return () => clearInterval(timer);
   }, []);
 
+  function describeAge(instant: DateInput): string {
+    // "Just now" and "Yesterday" are capitalised for use on their own.
+    const time = formatRelativeTime(instant).replace(/^./, letter =>
+      letter.toLowerCase(),
+    );
+    return t('common.updated', {time});
+  }
+
   return (
     <View accessible role="alert" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-off" size={18} color="accent" />
@@ -32,8 +40,7 @@ export function OfflineBanner({fetchedAt}: OfflineBannerProps) {
         <AppText variant="caption" weight="semiBold">
           {t('common.offline')}
         </AppText>
-        {fetchedAt !== undefined &&
-          ` · ${t('common.updated', {time: formatRelativeTime(fetchedAt)})}`}
+        {fetchedAt !== undefined && ` · ${describeAge(fetchedAt)}`}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 import {colors} from '../theme/colors';
 import {radii, sizes, spacing} from '../theme/metrics';
@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
   text: {paddingLeft: spacing.md, paddingVertical: 13},
   arrow: {paddingRight: spacing.sm},
   menu: {
+    // Dropdown adds Android's status bar height, which edge-to-edge coordinates already include.
+    transform: [{translateY: -(StatusBar.currentHeight ?? 0)}],
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

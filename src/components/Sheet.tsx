@@ -105,18 +105,15 @@ function SheetContent({
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  header: {backgroundColor: colors.surfaceSheet},
+  // The margin keeps this opaque view inside the sheet's rounded corners.
+  header: {marginHorizontal: spacing.sm, backgroundColor: colors.surfaceSheet},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.sm,
+    paddingLeft: spacing.sm,
   },
   title: {flex: 1},
-  headerContent: {
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
-  },
+  headerContent: {paddingHorizontal: spacing.sm, paddingVertical: spacing.xs},
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -1,15 +1,16 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
 import {colors} from '../theme/colors';
 import {radii, sizes, spacing} from '../theme/metrics';
+import {SheetBackdrop} from './SheetBackdrop';
 
 interface SheetModalProps {
   onClose: () => void;
@@ -18,6 +19,7 @@ interface SheetModalProps {
   children: ReactNode;
 }
 
+const ANIMATION_CONFIG = {duration: 250, easing: Easing.out(Easing.cubic)};
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /** Adapts the imperative BottomSheetModal for `Sheet`: presented while mounted. */
@@ -53,16 +55,10 @@ export function SheetModal({
 
   useAndroidBackButton(onClose);
 
-  // pressBehavior 0 keeps the sheet open, so that the caller decides in onClose.
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        pressBehavior={0}
+      <SheetBackdrop
+        animatedIndex={props.animatedIndex}
         onPress={requestClose}
       />
     ),
@@ -75,6 +71,7 @@ export function SheetModal({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}

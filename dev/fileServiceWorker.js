@@ -1,16 +1,19 @@
 /* eslint-env serviceworker */
+/* global URLPattern */
 // Serves the preview's file system from Cache Storage. It lives in the preview's
 // root directory because a worker controls only pages under its own path.
 
+const PATH_PREFIX = '/device-files/';
+
 self.addEventListener('install', event => {
-  // Static routes keep API calls and modules out of the worker.
+  self.skipWaiting();
+  // Where supported, static routes keep API calls and modules out of the worker.
   event.waitUntil(
-    event.addRoutes([
-      {condition: {urlPattern: '/device-files/*'}, source: 'fetch-event'},
+    event.addRoutes?.([
+      {condition: {urlPattern: `${PATH_PREFIX}*`}, source: 'fetch-event'},
       {condition: {urlPattern: new URLPattern({})}, source: 'network'},
     ]),
   );
-  self.skipWaiting();
 });
 
 // A first load and a forced reload both start without a controller.
@@ -19,9 +22,11 @@ self.addEventListener('message', event => {
 });
 
 self.addEventListener('fetch', event => {
-  event.respondWith(
-    caches
-      .match(event.request.url)
-      .then(response => response ?? new Response(null, {status: 404})),
-  );
+  if (new URL(event.request.url).pathname.startsWith(PATH_PREFIX)) {
+    event.respondWith(
+      caches
+        .match(event.request.url)
+        .then(response => response ?? new Response(null, {status: 404})),
+    );
+  }
 });

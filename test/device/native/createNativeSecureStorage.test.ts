@@ -1,26 +1,22 @@
 import {createNativeSecureStorage} from '../../../src/device/native/createNativeSecureStorage';
 import {createFakeKeyValueStorage} from '../../fakes/createFakeKeyValueStorage';
 
+type Options = {service: string};
+
 const mockKeychain = new Map<string, string>();
 
-jest.mock('react-native-keychain', () => {
-  type Options = {service: string};
-  return {
-    ACCESSIBLE: {},
-    getAllGenericPasswordServices: async () => [...mockKeychain.keys()],
-    getGenericPassword: async (options: Options) =>
-      mockKeychain.has(options.service) && {
-        password: mockKeychain.get(options.service),
-      },
-    setGenericPassword: async (
-      _name: string,
-      value: string,
-      options: Options,
-    ) => mockKeychain.set(options.service, value),
-    resetGenericPassword: async (options: Options) =>
-      mockKeychain.delete(options.service),
-  };
-});
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  getAllGenericPasswordServices: async () => [...mockKeychain.keys()],
+  getGenericPassword: async (options: Options) =>
+    mockKeychain.has(options.service) && {
+      password: mockKeychain.get(options.service),
+    },
+  setGenericPassword: async (_name: string, value: string, options: Options) =>
+    mockKeychain.set(options.service, value),
+  resetGenericPassword: async (options: Options) =>
+    mockKeychain.delete(options.service),
+}));
 
 async function createStorageAfterSignIn() {
   const storage = createFakeKeyValueStorage();

@@ -19,8 +19,8 @@ export interface Camera extends Point {
   resolution: number;
 }
 
-export const MIN_RESOLUTION = getResolution(MAX_ZOOM);
-export const MAX_RESOLUTION = getResolution(MIN_ZOOM);
+const MIN_RESOLUTION = getResolution(MAX_ZOOM);
+const MAX_RESOLUTION = getResolution(MIN_ZOOM);
 
 // A worklet captures its callees when it is defined, so callees come first.
 function clamp(value: number, min: number, max: number): number {
@@ -28,7 +28,7 @@ function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
-export function clampCamera({x, y, resolution}: Camera): Camera {
+function clampCamera({x, y, resolution}: Camera): Camera {
   'worklet';
   return {
     x: clamp(x, COVERAGE.left, COVERAGE.right),

@@ -1,3 +1,6 @@
-import type {Route} from '../http/defineRoute.js';
+import {getDealer} from './getDealer.js';
+import {listDealerPins} from './listDealerPins.js';
+import {listDealers} from './listDealers.js';
 
-export const dealerRoutes: Route[] = [];
+// `/dealers/pins` must precede `/dealers/{id}`.
+export const dealerRoutes = [listDealers, listDealerPins, getDealer];

@@ -9,6 +9,8 @@ import {
   primaryKey,
   text,
   uuid,
+  type ExtraConfigColumn,
+  type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 import {createdAt, instant, version} from '../columns.js';
 import {users} from './accounts.js';
@@ -28,6 +30,26 @@ export const contactPreference = pgEnum('contact_preference', [
   'chatOnly',
   'chatAndCall',
 ]);
+
+const IS_LIVE = sql`status = 'live'`;
+
+const FILTER_COLUMN_NAMES = [
+  'brandId',
+  'modelId',
+  'fuel',
+  'transmission',
+  'year',
+  'price',
+  'kmDriven',
+  'expiresAt',
+] as const;
+
+type BrowseColumnName =
+  | (typeof FILTER_COLUMN_NAMES)[number]
+  | 'id'
+  | 'vehicleType'
+  | 'city'
+  | 'postedAt';
 
 export const listings = pgTable(
   'listings',
@@ -69,6 +91,9 @@ export const listings = pgTable(
     expiresAt: instant(),
   },
   table => [
+    ...createBrowseIndexes(table),
+    index('listings_live_expiry').on(table.expiresAt).where(IS_LIVE),
+    index().on(table.status, table.submittedAt, table.id),
     index().on(table.sellerId, table.createdAt),
     check(
       'listings_brand_present',
@@ -98,3 +123,36 @@ export const listingViews = pgTable(
     primaryKey({columns: [table.listingId, table.viewedOn, table.viewerHash]}),
   ],
 );
+
+/**
+ * Each index is ordered by its equality columns, a sort key and the id. The other
+ * filter columns follow, so that a scan rejects a row without reading the table.
+ */
+function createBrowseIndexes(
+  table: Record<BrowseColumnName, ExtraConfigColumn>,
+): IndexBuilder[] {
+  const createIndex = (
+    name: string,
+    keyNames: [BrowseColumnName, ...BrowseColumnName[]],
+  ): IndexBuilder => {
+    const [firstName, ...otherNames] = keyNames;
+    const filterNames = FILTER_COLUMN_NAMES.filter(
+      filterName => !keyNames.includes(filterName),
+    );
+    return index(`listings_live_${name}`)
+      .on(
+        table[firstName],
+        ...[...otherNames, ...filterNames].map(columnName => table[columnName]),
+      )
+      .where(IS_LIVE);
+  };
+  return [
+    createIndex('newest', ['vehicleType', 'postedAt', 'id']),
+    createIndex('price', ['vehicleType', 'price', 'id']),
+    createIndex('km', ['vehicleType', 'kmDriven', 'id']),
+    createIndex('city_newest', ['vehicleType', 'city', 'postedAt', 'id']),
+    createIndex('city_price', ['vehicleType', 'city', 'price', 'id']),
+    createIndex('city_km', ['vehicleType', 'city', 'kmDriven', 'id']),
+    createIndex('model_newest', ['modelId', 'postedAt', 'id', 'city']),
+  ];
+}

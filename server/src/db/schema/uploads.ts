@@ -11,7 +11,12 @@ export const uploads = pgTable(
     uploaderId: uuid().references(() => users.id, {onDelete: 'set null'}),
     width: integer().notNull(),
     height: integer().notNull(),
+    /** Segments of a 64-bit hash; see `perceptualHash.ts`. */
+    perceptualHash: integer().array().notNull().default([]),
     createdAt: createdAt(),
   },
-  table => [index().on(table.uploaderId)],
+  table => [
+    index().on(table.uploaderId),
+    index().using('gin', table.perceptualHash),
+  ],
 );

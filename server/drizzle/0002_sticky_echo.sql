@@ -1,0 +1,11 @@
+ALTER TABLE "uploads" ADD COLUMN "perceptual_hash" integer[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+CREATE INDEX "listings_live_newest" ON "listings" USING btree ("vehicle_type","posted_at","id","brand_id","model_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_price" ON "listings" USING btree ("vehicle_type","price","id","brand_id","model_id","fuel","transmission","year","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_km" ON "listings" USING btree ("vehicle_type","km_driven","id","brand_id","model_id","fuel","transmission","year","price","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_newest" ON "listings" USING btree ("vehicle_type","city","posted_at","id","brand_id","model_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_price" ON "listings" USING btree ("vehicle_type","city","price","id","brand_id","model_id","fuel","transmission","year","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_km" ON "listings" USING btree ("vehicle_type","city","km_driven","id","brand_id","model_id","fuel","transmission","year","price","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_model_newest" ON "listings" USING btree ("model_id","posted_at","id","city","brand_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_expiry" ON "listings" USING btree ("expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_status_submitted_at_id_index" ON "listings" USING btree ("status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "uploads_perceptual_hash_index" ON "uploads" USING gin ("perceptual_hash");

@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
-import type {FeatureCollection} from 'geojson';
+import type {FeatureCollection, MultiLineString} from 'geojson';
 import GeoJSONVT from 'geojson-vt';
 import {MAX_ZOOM} from '../../src/domain/map/coverage';
 import {getLabelMinZoom} from '../../src/domain/map/placeLabels';
@@ -19,6 +19,8 @@ import {encodePath} from './encodePath';
 interface LayerSource {
   name: LayerName;
   fileName: string;
+  /** Converts polygons to lines: a clipped polygon has edges along the tile's border. */
+  isOutline?: boolean;
   minZoom?: number;
   /** Exclusive. */
   maxZoom?: number;
@@ -27,35 +29,36 @@ interface LayerSource {
 // The borders are too coarse to draw from zoom 8.
 const LAYER_SOURCES: LayerSource[] = [
   {name: 'country', fileName: 'outline', maxZoom: 8},
-  {name: 'states', fileName: 'states', maxZoom: 8},
+  {name: 'countryBorder', fileName: 'outline', isOutline: true, maxZoom: 8},
+  {name: 'stateBorders', fileName: 'states', isOutline: true, maxZoom: 8},
   {name: 'urbanAreas', fileName: 'urban-areas', minZoom: 6},
   {name: 'highways', fileName: 'highways', minZoom: 6},
   {name: 'railways', fileName: 'railways', minZoom: 8},
   {name: 'rivers', fileName: 'rivers'},
   {name: 'lakes', fileName: 'lakes'},
   {name: 'sea', fileName: 'sea'},
+  {name: 'coast', fileName: 'sea', isOutline: true},
 ];
 
 /** Simplification tolerances in tile units. The last level is magnified most. */
 const OVERVIEW_TOLERANCE = 5;
 const DETAIL_TOLERANCE = 1;
 /** Shapes extend past the tile's edge, so that neighbouring fills leave no seam. */
-const SHAPE_BUFFER = 48;
+const SHAPE_BUFFER = 16;
 const POINT_FEATURE = 1;
 const POLYGON_FEATURE = 3;
 
 /** Returns each tile's JSON by its path relative to `bundled-assets/`. */
 export function buildTiles(sourceDirectory: string): Map<string, string> {
-  const indexLayer = (
-    fileName: string,
-    tolerance: number,
-    buffer: number,
-  ): GeoJSONVT => {
+  function readLayer(fileName: string): FeatureCollection {
     const filePath = path.join(sourceDirectory, `${fileName}.geojson`);
-    const layer: FeatureCollection = JSON.parse(readFileSync(filePath, 'utf8'));
-    return new GeoJSONVT(layer, {extent: TILE_EXTENT, tolerance, buffer});
-  };
-  const labelIndex = indexLayer('labels', 0, 0);
+    return JSON.parse(readFileSync(filePath, 'utf8'));
+  }
+
+  const labelIndex = new GeoJSONVT(readLayer('labels'), {
+    extent: TILE_EXTENT,
+    buffer: 0,
+  });
   const tiles = new Map<string, string>();
 
   TILE_LEVELS.forEach((level, levelIndex) => {
@@ -64,9 +67,12 @@ export function buildTiles(sourceDirectory: string): Map<string, string> {
     const layers = LAYER_SOURCES.filter(
       ({minZoom = 0, maxZoom = MAX_ZOOM}) =>
         level.minZoom >= minZoom && level.minZoom < maxZoom,
-    ).map(({name, fileName}) => ({
+    ).map(({name, fileName, isOutline}) => ({
       name,
-      index: indexLayer(fileName, tolerance, SHAPE_BUFFER),
+      index: new GeoJSONVT(
+        isOutline ? extractOutlines(readLayer(fileName)) : readLayer(fileName),
+        {extent: TILE_EXTENT, buffer: SHAPE_BUFFER, tolerance},
+      ),
     }));
 
     for (const tileId of listTileIds(level, getLevelRectangle(level))) {
@@ -87,6 +93,16 @@ export function buildTiles(sourceDirectory: string): Map<string, string> {
   return tiles;
 }
 
+function extractOutlines({features}: FeatureCollection): MultiLineString {
+  const rings = features.flatMap(({geometry}) => {
+    if (geometry.type === 'MultiPolygon') {
+      return geometry.coordinates.flat();
+    }
+    return geometry.type === 'Polygon' ? geometry.coordinates : [];
+  });
+  return {type: 'MultiLineString', coordinates: rings};
+}
+
 function extractPath(index: GeoJSONVT, {z, x, y}: TileId): string {
   return (index.getTile(z, x, y)?.features ?? [])
     .flatMap(feature =>
@@ -105,7 +121,11 @@ function extractLabels(
 ): TileData['labels'] {
   return (index.getTile(z, x, y)?.features ?? []).flatMap(feature =>
     feature.type === POINT_FEATURE
-      ? feature.geometry.map(([x, y]): TileData['labels'][number] => [String(feature.tags?.name), Number(feature.tags?.rank), x, y])
+      ? feature.geometry.map((position): TileData['labels'][number] => [
+          String(feature.tags?.name),
+          Number(feature.tags?.rank),
+          ...position,
+        ])
       : [],
   );
 }

@@ -24,7 +24,7 @@ const LABEL_MIN_ZOOMS = [0, 5, 6, 7, 8.3, 9.5, 9.8, 10.2];
 
 const LAST_CITY_RANK = 2;
 /** A city's name moves below or above a pin that covers it. */
-const CITY_VERTICAL_OFFSETS = [0, 18, 36, -36];
+const CITY_VERTICAL_OFFSETS = [0, 16, -16, 32, -32, 48];
 /** Poppins' mean character width, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 const HORIZONTAL_PADDING = 7;
@@ -42,16 +42,14 @@ export function placeLabels(
     )
     .sort((first, second) => first.rank - second.rank);
 
-  const occupiedBoxes = [...obstacles];
   const placedLabels: PlacedLabel[] = [];
   for (const label of candidates) {
     const fontSize = getFontSize(label.rank, zoom);
     const offsets = label.rank <= LAST_CITY_RANK ? CITY_VERTICAL_OFFSETS : [0];
     const box = offsets
       .map(offset => estimateBox({...label, y: label.y + offset}, fontSize))
-      .find(option => !occupiedBoxes.some(other => intersects(option, other)));
-    if (box) {
-      occupiedBoxes.push(box);
+      .find(option => !obstacles.some(other => intersects(option, other)));
+    if (box && !placedLabels.some(other => intersects(box, other.box))) {
       placedLabels.push({...label, fontSize, box});
     }
   }

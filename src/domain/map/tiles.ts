@@ -8,8 +8,10 @@ export type LayerName =
   | 'lakes'
   | 'railways'
   | 'highways'
-  | 'states'
-  | 'sea';
+  | 'stateBorders'
+  | 'countryBorder'
+  | 'sea'
+  | 'coast';
 
 /** The content of one tile file. Positions run from 0 to `TILE_EXTENT`. */
 export interface TileData {

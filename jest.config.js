@@ -47,5 +47,16 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/acceptance/'],
     },
+    {
+      ...sharedConfig,
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
+      globalSetup: '<rootDir>/test/acceptance/support/startServer.ts',
+      globalTeardown: '<rootDir>/test/acceptance/support/stopServer.ts',
+      setupFilesAfterEnv: [
+        ...sharedConfig.setupFilesAfterEnv,
+        '<rootDir>/test/acceptance/support/allowUpdatesOutsideAct.ts',
+      ],
+    },
   ],
 };

@@ -1,0 +1,7 @@
+import {startApiServer} from '../../../dev/runner/startApiServer';
+
+/** Jest's global setup: one server with an empty database for all checks. */
+export default async function startServer() {
+  globalThis.apiServer = await startApiServer({isScratch: true, isEmpty: true});
+  process.env.API_URL = globalThis.apiServer.url;
+}

@@ -1,3 +1,4 @@
 import type {Job} from '../jobs/defineJob.js';
+import {deleteExpiredCredentialsJob} from './deleteExpiredCredentialsJob.js';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [deleteExpiredCredentialsJob];

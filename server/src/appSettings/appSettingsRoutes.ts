@@ -1,3 +1,4 @@
 import type {Route} from '../http/defineRoute.js';
+import {getSettings} from './getSettings.js';
 
-export const appSettingsRoutes: Route[] = [];
+export const appSettingsRoutes: Route[] = [getSettings];

@@ -1,7 +1,6 @@
 import supertest from 'supertest';
-import {createAccessToken} from '../../src/accounts/accessTokens.js';
-import {addDays} from '../../src/calendar.js';
-import {sessions, users} from '../../src/db/schema/accounts.js';
+import {createSession} from '../../src/accounts/sessionTokens.js';
+import {users} from '../../src/db/schema/accounts.js';
 import type {TestServer} from '../support/setUpTestServer.js';
 
 type UserValues = Partial<typeof users.$inferInsert>;
@@ -37,13 +36,12 @@ export async function signInUser(
   server: TestServer,
   user: typeof users.$inferSelect,
 ) {
-  const [session] = await server.db
-    .insert(sessions)
-    .values({userId: user.id, expiresAt: addDays(server.clock.now(), 90)})
-    .returning();
-  const accessToken = await createAccessToken(server.context, session.id);
+  const {accessToken, refreshToken} = await createSession(
+    server.context,
+    user.id,
+  );
   const client = supertest
     .agent(server.url)
     .auth(accessToken, {type: 'bearer'});
-  return {...user, accessToken, client};
+  return {...user, accessToken, refreshToken, client};
 }

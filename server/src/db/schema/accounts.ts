@@ -15,10 +15,14 @@ export const users = pgTable('users', {
   createdAt: createdAt(),
 });
 
+/** A phone's latest sign-in code. The row outlives the code to keep the daily count. */
 export const otpCodes = pgTable('otp_codes', {
   phone: text().primaryKey(),
-  codeHash: text().notNull(),
+  /** Null once the code is used, or if it could not be sent. */
+  codeHash: text(),
   attemptCount: integer().notNull().default(0),
+  dailyFailureCount: integer().notNull().default(0),
+  dailyFailuresResetAt: instant(),
   createdAt: createdAt(),
   expiresAt: instant().notNull(),
 });
@@ -30,6 +34,9 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, {onDelete: 'cascade'}),
+    refreshTokenHash: text().notNull().unique(),
+    /** Accepted until its successor is used, since a response can be lost. */
+    previousRefreshTokenHash: text().unique(),
     createdAt: createdAt(),
     expiresAt: instant().notNull(),
   },

@@ -1,0 +1,47 @@
+import {and, eq, gte, inArray, or} from 'drizzle-orm';
+import {getIndiaDate} from '../calendar.js';
+import type {AppContext} from '../context.js';
+import {runTransaction} from '../db/database.js';
+import {otpCodes, users} from '../db/schema/accounts.js';
+import {bookings} from '../db/schema/bookings.js';
+
+/**
+ * Erases what is stored about `phone`, whose owner the caller has verified. Guest
+ * bookings are erased too, so a number that has no account is not an error.
+ */
+export async function deleteAccount(
+  context: AppContext,
+  phone: string,
+): Promise<void> {
+  await runTransaction(context.db, async tx => {
+    // The lock holds back concurrent writes that reference the user.
+    const [user] = await tx
+      .select({id: users.id})
+      .from(users)
+      .where(eq(users.phone, phone))
+      .for('update');
+    const isOwnBooking = or(
+      eq(bookings.phone, phone),
+      user && eq(bookings.userId, user.id),
+    );
+    await tx
+      .update(bookings)
+      .set({status: 'cancelled'})
+      .where(
+        and(
+          isOwnBooking,
+          inArray(bookings.status, ['requested', 'confirmed']),
+          gte(bookings.date, getIndiaDate(context.clock.now())),
+        ),
+      );
+    await tx
+      .update(bookings)
+      .set({name: null, phone: null})
+      .where(isOwnBooking);
+    await tx.delete(otpCodes).where(eq(otpCodes.phone, phone));
+    // Foreign keys delete sessions, listings, reviews, enquiries and reports, and
+    // unlink feedback and uploads.
+    await tx.delete(users).where(eq(users.phone, phone));
+  });
+  context.responseCache.clear();
+}

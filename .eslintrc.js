@@ -54,6 +54,7 @@ const entryPointZones = [
   {
     target: '.',
     from: './server',
+    except: ['./package.json'],
     message: 'The app reaches the server only over HTTP.',
   },
 ];

@@ -15,7 +15,12 @@ export function FactTile({icon, value, label}: FactTileProps) {
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.tile}>
       <Icon name={icon} size={20} color="accent" />
-      <AppText variant="label" weight="semiBold" style={styles.text}>
+      <AppText
+        variant="label"
+        weight="semiBold"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.text}>
         {value}
       </AppText>
       <AppText variant="caption" color="textSecondary" style={styles.text}>

@@ -29,6 +29,7 @@ interface SheetProps {
  * The content renders in a portal at BottomSheetModalProvider and sees only the
  * contexts above that provider. Props reach the portal one render late, so keep
  * a text field's state inside the content (a form `Controller` does).
+ * The portal is above the navigator: close the sheet before navigating.
  */
 export function Sheet({
   isOpen,
@@ -63,7 +64,6 @@ function SheetContent({
   return (
     <View
       role="dialog"
-      aria-modal
       aria-label={title}
       onAccessibilityEscape={onClose}
       style={styles.container}>

@@ -3,7 +3,13 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -79,6 +85,7 @@ export function SheetModal({
       keyboardBlurBehavior="restore"
       topInset={insets.top + spacing.gutter}
       onDismiss={requestClose}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -87,6 +94,15 @@ export function SheetModal({
       }}>
       {children}
     </BottomSheetModal>
+  );
+}
+
+// aria-modal hides only siblings from VoiceOver, so it goes on the outermost view.
+function SheetContainer({children}: PropsWithChildren) {
+  return (
+    <View aria-modal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
@@ -100,6 +116,7 @@ function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

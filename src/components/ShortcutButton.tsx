@@ -12,7 +12,7 @@ interface ShortcutButtonProps {
   isActive?: boolean;
 }
 
-/** Takes an equal share of its parent row. */
+/** Shares its parent row with other shortcuts; one with a long label is wider. */
 export function ShortcutButton({
   icon,
   label,
@@ -37,6 +37,6 @@ export function ShortcutButton({
 }
 
 const styles = StyleSheet.create({
-  button: {flex: 1, alignItems: 'center', gap: spacing.xs},
-  label: {textAlign: 'center'},
+  button: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs},
+  label: {minWidth: 60, textAlign: 'center'},
 });

@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  text: {minWidth: 60, textAlign: 'center'},
+  text: {minWidth: 54, textAlign: 'center'},
 });

@@ -4,6 +4,8 @@ import type {AppContext} from '../context.js';
 import {runTransaction} from '../db/database.js';
 import {otpCodes, users} from '../db/schema/accounts.js';
 import {bookings} from '../db/schema/bookings.js';
+import {enqueueJob} from '../jobs/enqueueJob.js';
+import {deleteOrphanedPhotosJob} from '../uploads/deleteOrphanedPhotosJob.js';
 
 /**
  * Erases what is stored about `phone`, whose owner the caller has verified. Guest
@@ -42,6 +44,7 @@ export async function deleteAccount(
     // Foreign keys delete sessions, listings, reviews, enquiries and reports, and
     // unlink feedback and uploads.
     await tx.delete(users).where(eq(users.phone, phone));
+    await enqueueJob(context, tx, deleteOrphanedPhotosJob, {});
   });
   context.responseCache.clear();
 }

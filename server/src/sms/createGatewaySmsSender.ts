@@ -9,9 +9,10 @@ export function createGatewaySmsSender(
 ): SmsSender {
   return {
     async sendSms(sms) {
+      const values = {...sms, coding: getCoding(sms)};
       const url = urlTemplate.replace(
-        /\{(phone|text|templateId)\}/g,
-        (_match, name: keyof Sms) => encodeURIComponent(sms[name] ?? ''),
+        /\{(phone|text|templateId|coding)\}/g,
+        (_match, name: keyof typeof values) => encodeURIComponent(values[name] ?? ''),
       );
       const response = await fetch(url, {
         signal: AbortSignal.timeout(timeoutMs),
@@ -24,4 +25,9 @@ export function createGatewaySmsSender(
       }
     },
   };
+}
+
+/** Kannel's values: 0 is the 7-bit alphabet, which turns Devanagari into `?`; 2 is UCS-2. */
+function getCoding({text}: Sms): number {
+  return /^\p{ASCII}*$/u.test(text) ? 0 : 2;
 }

@@ -1,3 +1,3 @@
-import type {Route} from '../http/defineRoute.js';
+import {uploadPhoto} from './uploadPhoto.js';
 
-export const uploadRoutes: Route[] = [];
+export const uploadRoutes = [uploadPhoto];

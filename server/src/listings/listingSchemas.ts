@@ -17,6 +17,10 @@ export const listingStatusSchema = z
   .enum(listingStatus.enumValues)
   .meta({id: 'ListingStatus'});
 
+export const listingSortSchema = z
+  .enum(['newest', 'priceAsc', 'priceDesc', 'kmAsc'])
+  .meta({id: 'ListingSort'});
+
 const contactPreferenceSchema = z
   .enum(contactPreference.enumValues)
   .meta({id: 'ContactPreference'});
@@ -98,5 +102,5 @@ export const listingDetailSchema = z
 export type ListingStatus = z.infer<typeof listingStatusSchema>;
 export type ListingContentInput = z.infer<typeof listingContentSchema>;
 export type ListingSummary = z.infer<typeof listingSummarySchema>;
-export type OwnListing = z.infer<typeof ownListingSchema>;
+export type ListingSort = z.infer<typeof listingSortSchema>;
 export type ListingDetail = z.infer<typeof listingDetailSchema>;

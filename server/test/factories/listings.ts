@@ -4,7 +4,7 @@ import {uploads} from '../../src/db/schema/uploads.js';
 import {createLivePeriod} from '../../src/listings/listingLifecycle.js';
 import type {TestServer} from '../support/setUpTestServer.js';
 import {createModel} from './catalogue.js';
-import {createUser} from './users.js';
+import {createSignedInUser, createUser} from './users.js';
 
 const VEHICLE_FACTS = {
   year: 2019,
@@ -57,6 +57,21 @@ export async function createListing(
     })
     .returning();
   return listing;
+}
+
+/** A listing with its signed-in seller's `client` and its API `path`. */
+export async function createOwnListing(
+  server: TestServer,
+  values: Partial<typeof listings.$inferInsert> = {},
+) {
+  const seller = await createSignedInUser(server);
+  const listing = await createListing(server, {sellerId: seller.id, ...values});
+  return {
+    listing,
+    seller,
+    client: seller.client,
+    path: `/listings/${listing.id}`,
+  };
 }
 
 /** A valid body for `POST /listings`. */

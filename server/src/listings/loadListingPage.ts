@@ -1,0 +1,87 @@
+import {z} from 'zod';
+import {
+  fuelSchema,
+  transmissionSchema,
+  vehicleTypeSchema,
+} from '../catalogue/catalogueSchemas.js';
+import type {AppContext} from '../context.js';
+import {
+  cityIdSchema,
+  createIntegerParameter,
+  idSchema,
+} from '../http/fieldSchemas.js';
+import {
+  createPage,
+  decodeCursor,
+  pageQuerySchema,
+  type Page,
+} from '../http/pagination.js';
+import {getBrowseStatements, SORT_ORDERS} from './browseStatements.js';
+import {toListingSummary, type ListingSummaryRow} from './listingQueries.js';
+import {listingSortSchema, type ListingSummary} from './listingSchemas.js';
+
+export const listingQuerySchema = pageQuerySchema.extend({
+  vehicleType: vehicleTypeSchema.optional(),
+  city: cityIdSchema.optional(),
+  brandId: idSchema.optional(),
+  modelId: idSchema.optional(),
+  fuel: fuelSchema.optional(),
+  transmission: transmissionSchema.optional(),
+  priceMin: createIntegerParameter(0).optional(),
+  priceMax: createIntegerParameter(0).optional(),
+  yearMin: createIntegerParameter(0).optional(),
+  yearMax: createIntegerParameter(0).optional(),
+  kmMax: createIntegerParameter(0).optional(),
+  sort: listingSortSchema.default('newest'),
+});
+
+export async function loadListingPage(
+  context: AppContext,
+  query: z.infer<typeof listingQuerySchema>,
+): Promise<Page<ListingSummary>> {
+  const now = context.clock.now();
+  const {keyName, isDescending} = SORT_ORDERS[query.sort];
+  const getSortKey = (row: ListingSummaryRow): number => Number(row[keyName]);
+  const cursor = decodeCursor(query.cursor);
+  const parameters = {
+    city: query.city,
+    brandId: query.brandId,
+    modelId: query.modelId,
+    fuel: query.fuel,
+    transmission: query.transmission,
+    priceMin: query.priceMin,
+    priceMax: query.priceMax,
+    yearMin: query.yearMin,
+    yearMax: query.yearMax,
+    kmMax: query.kmMax,
+    cursorKey:
+      cursor && keyName === 'postedAt'
+        ? new Date(cursor.sortKey)
+        : cursor?.sortKey,
+    cursorId: cursor?.id,
+    rowCount: query.limit + 1,
+    now,
+  };
+
+  // The indexes start with the vehicle type, so a query for both merges two scans.
+  const vehicleTypes = query.vehicleType
+    ? [query.vehicleType]
+    : vehicleTypeSchema.options;
+  const statement = getBrowseStatements(context)[query.sort];
+  const scans = await Promise.all(
+    vehicleTypes.map(vehicleType =>
+      statement.execute({...parameters, vehicleType}),
+    ),
+  );
+  const rows = scans.flat().sort((first, second) => {
+    const order =
+      getSortKey(first) - getSortKey(second) || (first.id < second.id ? -1 : 1);
+    return isDescending ? -order : order;
+  });
+  return createPage(
+    rows,
+    query.limit,
+    row => toListingSummary(row, now),
+    row => ({sortKey: getSortKey(row), id: row.id}),
+  );
+}

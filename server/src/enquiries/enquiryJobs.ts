@@ -1,3 +1,4 @@
 import type {Job} from '../jobs/defineJob.js';
+import {announceUnreadMessageJob} from './announceUnreadMessageJob.js';
 
-export const enquiryJobs: Job[] = [];
+export const enquiryJobs: Job[] = [announceUnreadMessageJob];

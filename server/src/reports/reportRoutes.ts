@@ -1,3 +1,3 @@
-import type {Route} from '../http/defineRoute.js';
+import {createReport} from './createReport.js';
 
-export const reportRoutes: Route[] = [];
+export const reportRoutes = [createReport];

@@ -1,3 +1,3 @@
-import type {Route} from '../http/defineRoute.js';
+import {streamEvents} from './streamEvents.js';
 
-export const eventRoutes: Route[] = [];
+export const eventRoutes = [streamEvents];

@@ -1,19 +1,41 @@
 import {useState} from 'react';
-import {I18nextProvider} from 'react-i18next';
-import {AppText} from './components/AppText';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
 import type {DeviceServices} from './device/DeviceServices';
-import {createI18n} from './localization/createI18n';
+import {LanguageProvider} from './features/startup/LanguageProvider';
+import {RestoreGate} from './features/startup/RestoreGate';
+import {ServicesContext} from './hooks/useServices';
+import {NavigationRoot} from './navigation/NavigationRoot';
+import {createAppStore} from './store/createAppStore';
+import {colors} from './theme/colors';
 
 export interface AppProps {
   device: DeviceServices;
   apiBaseUrl: string;
 }
 
-export function App({apiBaseUrl}: AppProps) {
-  const [i18n] = useState(() => createI18n('en'));
+export function App({device, apiBaseUrl}: AppProps) {
+  const [{store, services}] = useState(() => createAppStore(device, apiBaseUrl));
   return (
-    <I18nextProvider i18n={i18n}>
-      <AppText>{apiBaseUrl}</AppText>
-    </I18nextProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <RestoreGate>
+              <LanguageProvider>
+                <NavigationRoot />
+              </LanguageProvider>
+            </RestoreGate>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: colors.background},
+});

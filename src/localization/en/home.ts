@@ -1,1 +1,20 @@
-export const home = {} as const;
+export const home = {
+  greeting: 'Namaste',
+  greetingWithName: 'Namaste, {{name}}',
+  chooseCity: 'Choose your city',
+  changeCity: 'Change city, now {{city}}',
+  searchCity: 'Search for a city',
+  noCityMatches: 'No city by that name. Try the nearest big city.',
+  searchPlaceholder: 'Search cars, bikes and news',
+  inbox: 'Inbox',
+  inboxUnread: 'Inbox, {{unreadCount}} unread',
+  errorTitle: "Couldn't load Pahiya",
+  shortcuts: {compare: 'Compare', emi: 'EMI', shortlist: 'Shortlist', dealers: 'Dealers'},
+  trending: 'Trending',
+  upcoming: 'Upcoming launches',
+  recentlyViewed: 'Recently viewed',
+  browse: 'Find your next ride',
+  byBudget: 'By budget',
+  byBodyType: 'By body type',
+  latestNews: 'Latest news',
+} as const;

@@ -1,1 +1,4 @@
-export const navigation = {} as const;
+export const navigation = {
+  tabs: {Home: 'Home', Research: 'Research', Sell: 'Sell', News: 'News', More: 'More'},
+  loadMore: 'Show more',
+} as const;

@@ -1,1 +1,18 @@
-export const research = {} as const;
+export const research = {
+  segments: {newCars: 'New Cars', usedCars: 'Used Cars', newBikes: 'New Bikes', usedBikes: 'Used Bikes'},
+  sortBy: 'Sort by',
+  sorts: {popular: 'Popular', priceAsc: 'Lowest price', priceDesc: 'Highest price', rating: 'Top rated', launchDate: 'Launching soon'},
+  budget: 'Budget',
+  bodyType: 'Body type',
+  brand: 'Brand',
+  fuel: 'Fuel',
+  status: 'Status',
+  priceUnder: 'Under {{price}}',
+  priceAbove: 'Above {{price}}',
+  showResults: 'Show results',
+  clearFilters: 'Clear filters',
+  errorTitle: {car: "Couldn't load cars", bike: "Couldn't load bikes"},
+  brandsErrorTitle: "Couldn't load brands",
+  emptyTitle: {car: 'No cars match', bike: 'No bikes match'},
+  emptyMessage: 'Try a wider budget or fewer filters.',
+} as const;

@@ -1,4 +1,41 @@
 import type {errors as english} from '../en/errors';
 import type {Translation} from '../Translation';
 
-export const errors: Translation<typeof english> = {};
+export const errors: Translation<typeof english> = {
+  codes: {
+    NETWORK_ERROR: 'अपना इंटरनेट जाँचें और फिर कोशिश करें।',
+    TIMEOUT: 'बहुत देर लग रही है। इंटरनेट जाँचें और फिर कोशिश करें।',
+    MALFORMED_REQUEST: 'कुछ गड़बड़ हो गई। फिर कोशिश करें।',
+    UNAUTHENTICATED: 'आगे बढ़ने के लिए साइन इन करें।',
+    FORBIDDEN: 'आपको इसकी अनुमति नहीं है।',
+    ACCOUNT_SUSPENDED: 'आपका खाता निलंबित है। हेल्पलाइन से संपर्क करें।',
+    ENQUIRY_BLOCKED: 'यह चैट ब्लॉक है, इसलिए संदेश नहीं भेजे जा सकते।',
+    NOT_FOUND: 'यह अब उपलब्ध नहीं है।',
+    ID_CONFLICT: 'यह पहले ही दूसरी जानकारी के साथ भेजा जा चुका है।',
+    VERSION_CONFLICT: 'इसमें बदलाव हो चुका है। रिफ़्रेश करके फिर कोशिश करें।',
+    STATUS_CONFLICT: 'इसकी स्थिति बदल गई है। ताज़ा जानकारी के लिए रिफ़्रेश करें।',
+    ALREADY_EXISTS: 'यह पहले से मौजूद है।',
+    RECORD_IN_USE: 'यह इस्तेमाल में है, इसलिए हटाया नहीं जा सकता।',
+    OWN_CONTENT: 'आप अपनी ही पोस्ट पर ऐसा नहीं कर सकते।',
+    LISTING_UNAVAILABLE: 'यह गाड़ी अब बिक्री के लिए नहीं है।',
+    MODEL_NOT_LAUNCHED: 'यह मॉडल बिक्री में नहीं है।',
+    REVIEW_EXISTS: 'आप इस मॉडल का रिव्यू पहले ही लिख चुके हैं।',
+    BOOKING_LIMIT_REACHED: 'इस नंबर पर पहले से 3 टेस्ट ड्राइव बुक हैं।',
+    CANCELLATION_CLOSED: 'अब यहाँ से रद्द नहीं हो सकता। डीलर को कॉल करें।',
+    PAYLOAD_TOO_LARGE: 'यह फ़ाइल बहुत बड़ी है।',
+    VALIDATION_FAILED: 'कुछ जानकारी ठीक करनी होगी।',
+    PHOTO_INVALID: 'यह फ़ोटो खुल नहीं रही। कोई दूसरी चुनें।',
+    OTP_INVALID: 'कोड ग़लत है',
+    OTP_EXPIRED: 'इस कोड की समय-सीमा ख़त्म हो गई। नया कोड मँगाएँ।',
+    RATE_LIMITED: 'बहुत ज़्यादा कोशिशें हो गईं। थोड़ी देर बाद कोशिश करें।',
+    INTERNAL_ERROR: 'हमारी ओर से कुछ गड़बड़ हो गई। फिर कोशिश करें।',
+    SERVICE_UNAVAILABLE: 'पहिया अभी उपलब्ध नहीं है। थोड़ी देर में कोशिश करें।',
+    SMS_UNAVAILABLE: 'हम SMS नहीं भेज पाए। थोड़ी देर में कोशिश करें।',
+  },
+  waitSeconds_one: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} सेकंड बाद कोशिश करें।',
+  waitSeconds_other: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} सेकंड बाद कोशिश करें।',
+  waitMinutes_one: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} मिनट बाद कोशिश करें।',
+  waitMinutes_other: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} मिनट बाद कोशिश करें।',
+  waitHours_one: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} घंटे बाद कोशिश करें।',
+  waitHours_other: 'बहुत ज़्यादा कोशिशें हो गईं। {{count}} घंटे बाद कोशिश करें।',
+};

@@ -1,4 +1,35 @@
 import type {model as english} from '../en/model';
 import type {Translation} from '../Translation';
 
-export const model: Translation<typeof english> = {};
+export const model: Translation<typeof english> = {
+  errorTitle: 'यह मॉडल लोड नहीं हो पाया',
+  notFoundTitle: 'मॉडल नहीं मिला',
+  notFoundMessage: 'हो सकता है इसे हमारी सूची से हटा दिया गया हो।',
+  browseModels: 'दूसरे मॉडल देखें',
+  status: {launched: 'बिक्री में', upcoming: 'जल्द आ रही है', discontinued: 'बंद हो चुकी'},
+  priceFrom: '{{price}} से',
+  priceUnannounced: 'क़ीमत घोषित नहीं',
+  priceNote: {launched: 'एक्स-शोरूम', upcoming: 'अनुमानित', discontinued: 'आख़िरी एक्स-शोरूम'},
+  expectedIn: '{{month}} में संभावित',
+  upcomingNote: 'तारीख़, क़ीमत और स्पेसिफ़िकेशन हमारे अनुमान हैं और लॉन्च पर बदल सकते हैं।',
+  discontinuedNote: 'यह मॉडल अब नया नहीं बिकता। आप इसे पुरानी गाड़ियों में खोज सकते हैं।',
+  rangeOf: '{{value}} किमी रेंज',
+  units: {kmpl: '{{value}} किमी/ली', km: '{{value}} किमी', cc: '{{value}} cc', kw: '{{value}} kW'},
+  facts: {mileage: 'माइलेज', range: 'रेंज', engine: 'इंजन', motor: 'मोटर', seats: 'सीटें', bodyType: 'टाइप'},
+  sections: {overview: 'झलक', variants: 'वेरिएंट', specs: 'स्पेक्स', reviews: 'रिव्यू'},
+  specifications: 'स्पेसिफ़िकेशन',
+  specsOf: 'वेरिएंट',
+  allVariants: 'सभी',
+  showAllVariants: 'सभी {{variantCount}} वेरिएंट देखें',
+  verdict: 'संपादक की राय',
+  pros: 'क्या अच्छा है',
+  cons: 'क्या बेहतर हो सकता था',
+  similarModels: 'मिलते-जुलते मॉडल',
+  usedListings: 'पुरानी {{name}}',
+  usedListingsHint: 'फ़ोन से सत्यापित विक्रेताओं से',
+  reviewCount_one: '{{count}} रिव्यू',
+  reviewCount_other: '{{count}} रिव्यू',
+  share: 'शेयर करें',
+  shareMessage: 'पहिया पर {{name}}',
+  actions: {compare: 'तुलना', emi: 'EMI', brochure: 'ब्रोशर', dealers: 'डीलर', quote: 'ऑन-रोड क़ीमत', booking: 'टेस्ट ड्राइव'},
+};

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {OptionRow} from '../../components/OptionRow';
+import {SearchField} from '../../components/SearchField';
+import {Sheet} from '../../components/Sheet';
+import {getCityName, getStateName, searchCities} from '../../domain/cities';
+import {useLanguage} from '../../hooks/useLanguage';
+
+/** Smaller cities are reached by typing, which keeps the sheet quick to open. */
+const MAX_ROW_COUNT = 30;
+
+interface CityPickerSheetProps {
+  isOpen: boolean;
+  /** Also called after a choice. */
+  onClose: () => void;
+  cityId: string | null | undefined;
+  onChange: (cityId: string) => void;
+  /** Says why a city is needed. */
+  message?: string;
+}
+
+export function CityPickerSheet(props: CityPickerSheetProps) {
+  return props.isOpen ? <OpenCityPickerSheet {...props} /> : null;
+}
+
+function OpenCityPickerSheet({onClose, cityId, onChange, message}: CityPickerSheetProps) {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const [searchText, setSearchText] = useState('');
+  const cities = searchCities(searchText).slice(0, MAX_ROW_COUNT);
+
+  return (
+    <Sheet isOpen isFullHeight onClose={onClose} title={t('home.chooseCity')} header={<CitySearchField onChangeText={setSearchText} />}>
+      {message ? <AppText color="textSecondary">{message}</AppText> : null}
+      <View>
+        {cities.map(city => (
+          <OptionRow
+            key={city.id}
+            label={getCityName(city, language)}
+            description={getStateName(city.stateCode, language)}
+            isSelected={city.id === cityId}
+            onPress={() => {
+              onChange(city.id);
+              onClose();
+            }}
+          />
+        ))}
+      </View>
+      {cities.length === 0 && <AppText color="textSecondary">{t('home.noCityMatches')}</AppText>}
+    </Sheet>
+  );
+}
+
+/** Holds its own text, because props reach a sheet's portal one render late. */
+function CitySearchField({onChangeText}: {onChangeText: (text: string) => void}) {
+  const {t} = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <SearchField
+      value={text}
+      placeholder={t('home.searchCity')}
+      onChangeText={nextText => {
+        setText(nextText);
+        onChangeText(nextText);
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type {StackRoute} from '../routeTypes';
+
+export const shortlistRoutes: StackRoute[] = [];

@@ -1,0 +1,25 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {App} from '../../src/App';
+import {createFakeDevice, type FakeDevice} from '../fakes/createFakeDevice';
+
+interface RenderOptions {
+  /** From `startFakeApi`, or the real server's `{url}`. */
+  api: {url: string};
+  /** A path of the route table, such as `m/<id>`. Defaults to Home. */
+  path?: string;
+  device?: FakeDevice;
+}
+
+/** Renders the whole app, opened at `path`, and waits until it has painted. */
+export async function renderApp({api, path = '', device = createFakeDevice()}: RenderOptions) {
+  const appLinks = {...device.appLinks, getInitialUrl: async () => `pahiya://${path}`};
+  render(<App device={{...device, appLinks}} apiBaseUrl={api.url} />);
+  await screen.findAllByRole('button');
+  return {device};
+}
+
+/** Waits for pending storage writes and unmounts, so that `renderApp` can restart the app. */
+export async function closeApp() {
+  await act(() => new Promise(resolve => setTimeout(resolve, 1_100)));
+  screen.unmount();
+}

@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import type {DeviceServices} from './device/DeviceServices';
 import {LanguageProvider} from './features/startup/LanguageProvider';
@@ -17,7 +20,9 @@ export interface AppProps {
 }
 
 export function App({device, apiBaseUrl}: AppProps) {
-  const [{store, services}] = useState(() => createAppStore(device, apiBaseUrl));
+  const [{store, services}] = useState(() =>
+    createAppStore(device, apiBaseUrl),
+  );
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />

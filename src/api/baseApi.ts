@@ -8,7 +8,10 @@ export type ApiBaseQuery = BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure>;
 
 const sendRequest: ApiBaseQuery = async (config, {extra, signal}) => {
   try {
-    const {data} = await (extra as AppServices).httpClient.request({...config, signal});
+    const {data} = await (extra as AppServices).httpClient.request({
+      ...config,
+      signal,
+    });
     return {data};
   } catch (error) {
     return {error: toApiFailure(error)};
@@ -35,5 +38,6 @@ export const baseApi = createApi({
 /** The `infiniteQueryOptions` of every keyset-paged list. */
 export const cursorPaging = {
   initialPageParam: null,
-  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+  getNextPageParam: (lastPage: Page<unknown>): string | null =>
+    lastPage.nextCursor,
 };

@@ -6,12 +6,24 @@ export type ModelFilters = ListFilters<'listModels'>;
 export const catalogueApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listBrands: build.query<Schemas['Brand'][], Schemas['VehicleType']>({
-      query: vehicleType => ({url: '/brands', params: {vehicleType}, isPublic: true}),
+      query: vehicleType => ({
+        url: '/brands',
+        params: {vehicleType},
+        isPublic: true,
+      }),
       transformResponse: (page: Page<Schemas['Brand']>) => page.items,
     }),
-    listModels: build.infiniteQuery<Page<Schemas['ModelSummary']>, ModelFilters, string | null>({
+    listModels: build.infiniteQuery<
+      Page<Schemas['ModelSummary']>,
+      ModelFilters,
+      string | null
+    >({
       infiniteQueryOptions: cursorPaging,
-      query: ({queryArg, pageParam}) => ({url: '/models', params: {...queryArg, cursor: pageParam}, isPublic: true}),
+      query: ({queryArg, pageParam}) => ({
+        url: '/models',
+        params: {...queryArg, cursor: pageParam},
+        isPublic: true,
+      }),
     }),
     getModel: build.query<Schemas['ModelDetail'], string>({
       query: id => ({url: `/models/${encodeURIComponent(id)}`, isPublic: true}),
@@ -19,7 +31,8 @@ export const catalogueApi = baseApi.injectEndpoints({
     }),
     listVariants: build.query<Schemas['VariantWithModel'][], string[]>({
       query: ids => ({url: '/variants', params: {ids}, isPublic: true}),
-      transformResponse: (page: Page<Schemas['VariantWithModel']>) => page.items,
+      transformResponse: (page: Page<Schemas['VariantWithModel']>) =>
+        page.items,
     }),
   }),
 });

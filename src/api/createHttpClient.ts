@@ -42,7 +42,9 @@ export function createHttpClient({
   }
 
   client.interceptors.request.use(async config => {
-    const tokens = config.isPublic ? tokenStore.peekTokens() : await tokenStore.loadTokens();
+    const tokens = config.isPublic
+      ? tokenStore.peekTokens()
+      : await tokenStore.loadTokens();
     config.headers.set('X-Installation-Id', getInstallationId());
     config.headers.set('Authorization', tokens && toBearerHeader(tokens), true);
     return config;
@@ -54,7 +56,10 @@ export function createHttpClient({
       throw error;
     }
     const tokens = tokenStore.peekTokens();
-    if (tokens && config.headers.get('Authorization') === toBearerHeader(tokens)) {
+    if (
+      tokens &&
+      config.headers.get('Authorization') === toBearerHeader(tokens)
+    ) {
       await (pendingRefresh ??= refreshTokens(tokens).finally(() => {
         pendingRefresh = undefined;
       }));
@@ -75,7 +80,11 @@ async function requestFreshTokens(
   {refreshToken}: SessionTokens,
 ): Promise<SessionTokens | null> {
   try {
-    const {data} = await client.post<SessionTokens>('/auth/refresh', {refreshToken}, {isPublic: true});
+    const {data} = await client.post<SessionTokens>(
+      '/auth/refresh',
+      {refreshToken},
+      {isPublic: true},
+    );
     return {accessToken: data.accessToken, refreshToken: data.refreshToken};
   } catch (error) {
     if (isUnauthorized(error)) {

@@ -11,7 +11,12 @@ interface FilterChipProps<Value extends OptionValue> {
 }
 
 /** A single-choice filter. While it is set, the chip shows the choice and clears with a tap. */
-export function FilterChip<Value extends OptionValue>({label, options, value, onChange}: FilterChipProps<Value>) {
+export function FilterChip<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -22,7 +27,14 @@ export function FilterChip<Value extends OptionValue>({label, options, value, on
         onPress={() => setIsOpen(true)}
         onClear={() => onChange(undefined)}
       />
-      <OptionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} options={options} value={value} onChange={onChange} />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

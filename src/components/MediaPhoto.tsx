@@ -8,7 +8,11 @@ interface MediaPhotoProps extends Omit<ComponentProps<typeof Photo>, 'uri'> {
   size?: 'card' | 'hero';
 }
 
-export function MediaPhoto({path, size = 'card', ...photoProps}: MediaPhotoProps) {
+export function MediaPhoto({
+  path,
+  size = 'card',
+  ...photoProps
+}: MediaPhotoProps) {
   const getMediaUri = useMediaUri();
   return <Photo {...photoProps} uri={path && getMediaUri(path, size)} />;
 }

@@ -19,33 +19,59 @@ interface MultiFilterChipProps<Value extends OptionValue> {
 }
 
 /** A filter that takes several values. Each choice applies at once. */
-export function MultiFilterChip<Value extends OptionValue>({label, options, values, onChange, onOpen, placeholder}: MultiFilterChipProps<Value>) {
+export function MultiFilterChip<Value extends OptionValue>({
+  label,
+  options,
+  values,
+  onChange,
+  onOpen,
+  placeholder,
+}: MultiFilterChipProps<Value>) {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const firstLabel = options.find(option => option.value === values[0])?.label ?? label;
+  const firstLabel =
+    options.find(option => option.value === values[0])?.label ?? label;
   const closeSheet = (): void => setIsOpen(false);
 
   function toggleValue(value: Value): void {
-    onChange(values.includes(value) ? values.filter(other => other !== value) : [...values, value]);
+    onChange(
+      values.includes(value)
+        ? values.filter(other => other !== value)
+        : [...values, value],
+    );
   }
 
   return (
     <>
       <Chip
         hasDropdownArrow
-        label={values.length > 1 ? `${firstLabel} +${values.length - 1}` : firstLabel}
+        label={
+          values.length > 1 ? `${firstLabel} +${values.length - 1}` : firstLabel
+        }
         isSelected={values.length > 0}
         onPress={() => {
-setIsOpen(true);
-onOpen?.();
-}}
+          setIsOpen(true);
+          onOpen?.();
+        }}
         onClear={() => onChange([])}
       />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title={label} footer={<Button label={t('research.showResults')} onPress={closeSheet} />}>
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title={label}
+        footer={
+          <Button label={t('research.showResults')} onPress={closeSheet} />
+        }>
         {options.length === 0 && placeholder}
         <View style={styles.options}>
           {options.map(option => (
-            <Chip key={option.value} role="checkbox" label={option.label} isSelected={values.includes(option.value)} onPress={() => toggleValue(option.value)} />
+            <Chip
+              key={option.value}
+              role="checkbox"
+              label={option.label}
+              isSelected={values.includes(option.value)}
+              onPress={() => toggleValue(option.value)}
+            />
           ))}
         </View>
       </Sheet>

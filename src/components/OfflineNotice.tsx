@@ -21,6 +21,12 @@ export function OfflineNotice({message}: OfflineNoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  notice: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, paddingVertical: spacing.xs},
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
   text: {flexShrink: 1},
 });

@@ -31,7 +31,9 @@ export function PagedList<Item extends {id: string}>({
     <QueryContent query={list} skeleton={skeleton} errorTitle={errorTitle}>
       {items =>
         items.length === 0 ? (
-          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.emptyContent}>
+          <ScrollView
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.emptyContent}>
             <MessageState {...emptyState} />
           </ScrollView>
         ) : (
@@ -69,12 +71,17 @@ function PagingFooter({list}: {list: ListState<unknown>}) {
   return (
     <View style={styles.footer}>
       {list.isFetching ? (
-        <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
+        <ActivityIndicator
+          color={colors.accent}
+          aria-label={t('common.loading')}
+        />
       ) : (
         <Button
           variant="outline"
           size="small"
-          label={t(list.isNextPageFailed ? 'common.retry' : 'navigation.loadMore')}
+          label={t(
+            list.isNextPageFailed ? 'common.retry' : 'navigation.loadMore',
+          )}
           onPress={list.fetchNextPage}
         />
       )}
@@ -84,7 +91,11 @@ function PagingFooter({list}: {list: ListState<unknown>}) {
 
 const styles = StyleSheet.create({
   // The bottom padding clears the Sell button, which overlaps the list.
-  content: {paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: 2 * spacing.gutter},
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: 2 * spacing.gutter,
+  },
   emptyContent: {flexGrow: 1},
   separator: {height: spacing.sm},
   footer: {alignItems: 'center', justifyContent: 'center', minHeight: 70},

@@ -16,7 +16,13 @@ interface QueryContentProps<Data> {
 }
 
 /** Chooses between the loading, error and content states of a query. */
-export function QueryContent<Data>({query, skeleton, errorTitle, notFoundState, children}: QueryContentProps<Data>) {
+export function QueryContent<Data>({
+  query,
+  skeleton,
+  errorTitle,
+  notFoundState,
+  children,
+}: QueryContentProps<Data>) {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const {data, error, refetch} = query;

@@ -10,5 +10,7 @@ interface QueryOfflineBannerProps {
 export function QueryOfflineBanner({query}: QueryOfflineBannerProps) {
   const isOffline = useIsOffline();
   const isStale = query.data !== undefined && query.error !== undefined;
-  return isOffline || isStale ? <OfflineBanner fetchedAt={query.fetchedAt} /> : null;
+  return isOffline || isStale ? (
+    <OfflineBanner fetchedAt={query.fetchedAt} />
+  ) : null;
 }

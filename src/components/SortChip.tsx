@@ -10,14 +10,29 @@ interface SortChipProps<Value extends OptionValue> {
   onChange: (value: Value) => void;
 }
 
-export function SortChip<Value extends OptionValue>({options, value, onChange}: SortChipProps<Value>) {
+export function SortChip<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+}: SortChipProps<Value>) {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('research.sortBy');
   return (
     <>
-      <Chip icon="swap-vert" label={options.find(option => option.value === value)?.label ?? title} onPress={() => setIsOpen(true)} />
-      <OptionSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title} options={options} value={value} onChange={onChange} />
+      <Chip
+        icon="swap-vert"
+        label={options.find(option => option.value === value)?.label ?? title}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={title}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }

@@ -8,7 +8,10 @@ interface TileRowProps<Item> {
 }
 
 /** Scrolls from edge to edge and supplies its own gutter. Distant tiles load no photo. */
-export function TileRow<Item extends {id: string}>({items, renderTile}: TileRowProps<Item>) {
+export function TileRow<Item extends {id: string}>({
+  items,
+  renderTile,
+}: TileRowProps<Item>) {
   return (
     <FlatList
       horizontal

@@ -14,7 +14,14 @@ interface VehicleTileProps {
 }
 
 /** A vehicle as an item of a `TileRow`. */
-export function VehicleTile({photoPath, overline, title, price, footnote, onPress}: VehicleTileProps) {
+export function VehicleTile({
+  photoPath,
+  overline,
+  title,
+  price,
+  footnote,
+  onPress,
+}: VehicleTileProps) {
   return (
     <Card onPress={onPress} padding={0} style={styles.tile}>
       <MediaPhoto path={photoPath} />

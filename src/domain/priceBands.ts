@@ -8,7 +8,10 @@ export interface PriceBand {
 
 const LAKH = 100_000;
 
-export const PRICE_BANDS: Record<components['schemas']['VehicleType'], PriceBand[]> = {
+export const PRICE_BANDS: Record<
+  components['schemas']['VehicleType'],
+  PriceBand[]
+> = {
   car: createBands([6, 10, 15, 25].map(lakhs => lakhs * LAKH)),
   bike: createBands([0.8, 1.25, 2, 3].map(lakhs => lakhs * LAKH)),
 };

@@ -9,7 +9,10 @@ interface SubscriptionOptions {
 }
 
 /** In RTK Query's terms, "focus" is the app's return to the foreground. */
-export function createSubscriptionOptions(canRefetch: boolean, pollingIntervalMs = 0): SubscriptionOptions {
+export function createSubscriptionOptions(
+  canRefetch: boolean,
+  pollingIntervalMs = 0,
+): SubscriptionOptions {
   return {
     refetchOnMountOrArgChange: true,
     refetchOnFocus: canRefetch,
@@ -20,7 +23,10 @@ export function createSubscriptionOptions(canRefetch: boolean, pollingIntervalMs
 }
 
 /** Calls `onReturn` each time `isScreenFocused` turns true, but not on mount. */
-export function useScreenReturn(isScreenFocused: boolean, onReturn: () => void): void {
+export function useScreenReturn(
+  isScreenFocused: boolean,
+  onReturn: () => void,
+): void {
   const wasFocusedRef = useRef(isScreenFocused);
   const handleReturn = useEffectEvent(onReturn);
   useEffect(() => {

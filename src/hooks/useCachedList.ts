@@ -1,5 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import type {TypedUseInfiniteQueryState, TypedUseInfiniteQuerySubscription} from '@reduxjs/toolkit/query/react';
+import type {
+  TypedUseInfiniteQueryState,
+  TypedUseInfiniteQuerySubscription,
+} from '@reduxjs/toolkit/query/react';
 import {useMemo} from 'react';
 import {toApiFailure} from '../api/ApiFailure';
 import type {Page} from '../api/apiTypes';
@@ -11,9 +14,21 @@ import {usePersistedResponse} from './usePersistedResponse';
 interface ListEndpoint<Argument, Item> {
   name: string;
   Types: {QueryArg: Argument; ResultType: Page<Item>};
-  useInfiniteQueryState: NoInfer<TypedUseInfiniteQueryState<Page<Item>, Argument, string | null, ApiBaseQuery>>;
+  useInfiniteQueryState: NoInfer<
+    TypedUseInfiniteQueryState<
+      Page<Item>,
+      Argument,
+      string | null,
+      ApiBaseQuery
+    >
+  >;
   useInfiniteQuerySubscription: NoInfer<
-    TypedUseInfiniteQuerySubscription<Page<Item>, Argument, string | null, ApiBaseQuery>
+    TypedUseInfiniteQuerySubscription<
+      Page<Item>,
+      Argument,
+      string | null,
+      ApiBaseQuery
+    >
   >;
 }
 
@@ -33,7 +48,10 @@ export function useCachedList<Argument, Item extends {id: string}>(
   const subscription = endpoint.useInfiniteQuerySubscription(argument, {
     skip,
     refetchCachedPages: false,
-    ...createSubscriptionOptions(isScreenFocused && pageCount <= 1, pollingIntervalMs),
+    ...createSubscriptionOptions(
+      isScreenFocused && pageCount <= 1,
+      pollingIntervalMs,
+    ),
   });
   const error = state.error && toApiFailure(state.error);
   const {data: firstPage, fetchedAt} = usePersistedResponse<Page<Item>>({
@@ -44,7 +62,10 @@ export function useCachedList<Argument, Item extends {id: string}>(
     fetchedAt: state.fulfilledTimeStamp,
     error,
   });
-  const items = useMemo(() => firstPage && mergePages(pages ?? [firstPage]), [pages, firstPage]);
+  const items = useMemo(
+    () => firstPage && mergePages(pages ?? [firstPage]),
+    [pages, firstPage],
+  );
 
   async function refetch(): Promise<unknown> {
     return state.isUninitialized ? undefined : subscription.refetch();
@@ -70,6 +91,8 @@ export function useCachedList<Argument, Item extends {id: string}>(
 
 /** An item whose sort key changes between two requests can arrive in both pages. */
 function mergePages<Item extends {id: string}>(pages: Page<Item>[]): Item[] {
-  const entries = pages.flatMap(page => page.items.map(item => [item.id, item] as const));
+  const entries = pages.flatMap(page =>
+    page.items.map(item => [item.id, item] as const),
+  );
   return [...new Map(entries).values()];
 }

@@ -19,12 +19,20 @@ export function useConnectivityMonitor(): void {
   useEffect(
     () =>
       setupListeners(dispatch, (_dispatch, actions) => {
-        const appStateSubscription = AppState.addEventListener('change', status => {
-          dispatch(status === 'background' ? actions.onFocusLost() : actions.onFocus());
-          flushStorage();
-        });
-        const unsubscribeFromNetwork = device.networkStatus.subscribe(isConnected =>
-          dispatch(isConnected ? actions.onOnline() : actions.onOffline()),
+        const appStateSubscription = AppState.addEventListener(
+          'change',
+          status => {
+            dispatch(
+              status === 'background'
+                ? actions.onFocusLost()
+                : actions.onFocus(),
+            );
+            flushStorage();
+          },
+        );
+        const unsubscribeFromNetwork = device.networkStatus.subscribe(
+          isConnected =>
+            dispatch(isConnected ? actions.onOnline() : actions.onOffline()),
         );
         return () => {
           appStateSubscription.remove();
@@ -39,7 +47,10 @@ export function useConnectivityMonitor(): void {
       return;
     }
     const timer = setInterval(async () => {
-      const probe = healthApi.endpoints.getHealth.initiate(undefined, {subscribe: false, forceRefetch: true});
+      const probe = healthApi.endpoints.getHealth.initiate(undefined, {
+        subscribe: false,
+        forceRefetch: true,
+      });
       const {status} = await dispatch(probe);
       if (status === 'fulfilled') {
         dispatch(baseApi.internalActions.onOnline());

@@ -17,8 +17,12 @@ export function usePaneSelection(
 ): PaneSelection {
   const isTwoPane = useIsTwoPane();
   const [chosenId, setChosenId] = useState<string>();
-  const openItem = useCallback((id: string) => (isTwoPane ? setChosenId(id) : openRoute(id)), [isTwoPane, openRoute]);
-  const selectedId = (items?.find(item => item.id === chosenId) ?? items?.[0])?.id;
+  const openItem = useCallback(
+    (id: string) => (isTwoPane ? setChosenId(id) : openRoute(id)),
+    [isTwoPane, openRoute],
+  );
+  const selectedId = (items?.find(item => item.id === chosenId) ?? items?.[0])
+    ?.id;
 
   // Pins the automatic choice, so that a new first row does not replace an open detail.
   if (isTwoPane && selectedId !== undefined && selectedId !== chosenId) {

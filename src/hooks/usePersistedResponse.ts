@@ -1,7 +1,11 @@
 import {useEffect} from 'react';
 import type {ApiFailure} from '../api/ApiFailure';
 import type {RootState} from '../store/createRootReducer';
-import {responseRemoved, responseStored, type CachedResponse} from '../store/responseCacheSlice';
+import {
+  responseRemoved,
+  responseStored,
+  type CachedResponse,
+} from '../store/responseCacheSlice';
 import {useAppDispatch, useAppSelector} from '../store/storeHooks';
 import {useServices} from './useServices';
 
@@ -25,7 +29,10 @@ export function usePersistedResponse<Data>({
   data,
   fetchedAt,
   error,
-}: LiveResponse<Data>): {data: Data | undefined; fetchedAt: number | undefined} {
+}: LiveResponse<Data>): {
+  data: Data | undefined;
+  fetchedAt: number | undefined;
+} {
   const dispatch = useAppDispatch();
   // A response that another release stored may have another shape.
   const {appVersion} = useServices().device.deviceInfo;
@@ -41,7 +48,10 @@ export function usePersistedResponse<Data>({
     } else if (isEnabled && data !== undefined && fetchedAt !== undefined) {
       dispatch((_dispatch, getState) => {
         const stored = selectResponse(getState(), key);
-        if (stored?.data !== data || fetchedAt - stored.fetchedAt > RENEWAL_INTERVAL_MS) {
+        if (
+          stored?.data !== data ||
+          fetchedAt - stored.fetchedAt > RENEWAL_INTERVAL_MS
+        ) {
           dispatch(responseStored({key, data, fetchedAt}));
         }
       });
@@ -51,9 +61,14 @@ export function usePersistedResponse<Data>({
   if (isGone) {
     return {data: undefined, fetchedAt: undefined};
   }
-  return persisted ? {data: persisted.data as Data, fetchedAt: persisted.fetchedAt} : {data, fetchedAt};
+  return persisted
+    ? {data: persisted.data as Data, fetchedAt: persisted.fetchedAt}
+    : {data, fetchedAt};
 }
 
-function selectResponse(state: RootState, key: string): CachedResponse | undefined {
+function selectResponse(
+  state: RootState,
+  key: string,
+): CachedResponse | undefined {
   return state.responseCache.responses.find(response => response.key === key);
 }

@@ -1,17 +1,27 @@
-import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type {TabParamList} from './routeTypes';
 import {TabBar} from './TabBar';
-import {tabRoutes} from './tabRoutes';
+import {tabRoutes, type TabRoute} from './tabRoutes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-      {tabRoutes.map(({name, getComponent}) => (
-        <Tab.Screen key={name} name={name} getComponent={getComponent} />
-      ))}
+      {tabRoutes.map(renderTab)}
     </Tab.Navigator>
+  );
+}
+
+function renderTab<Name extends keyof TabParamList>({
+  name,
+  getComponent,
+}: TabRoute<Name>) {
+  return (
+    <Tab.Screen<Name> key={name} name={name} getComponent={getComponent} />
   );
 }
 

@@ -1,5 +1,9 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
-import {DarkTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {ToastHost} from '../components/ToastHost';
 import {useConnectivityMonitor} from '../hooks/useConnectivityMonitor';

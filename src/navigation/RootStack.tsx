@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {MainTabs} from './MainTabs';
-import type {RootParamList} from './routeTypes';
+import type {RootParamList, StackRoute} from './routeTypes';
 import {stackRoutes} from './stackRoutes';
 
 const Stack = createNativeStackNavigator<RootParamList>();
@@ -9,9 +9,22 @@ export function RootStack() {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
-      {stackRoutes.map(({name, getComponent, options}) => (
-        <Stack.Screen key={name} name={name} getComponent={getComponent} options={options} />
-      ))}
+      {stackRoutes.map(renderRoute)}
     </Stack.Navigator>
+  );
+}
+
+function renderRoute<Name extends keyof RootParamList>({
+  name,
+  getComponent,
+  options,
+}: StackRoute<Name>) {
+  return (
+    <Stack.Screen<Name>
+      key={name}
+      name={name}
+      getComponent={getComponent}
+      options={options}
+    />
   );
 }

@@ -12,11 +12,21 @@ interface SellTabButtonProps {
 export function SellTabButton({icon, isSelected}: SellTabButtonProps) {
   return (
     <View style={styles.ring}>
-      <IconCircle icon={icon} diameter={52} color={isSelected ? 'background' : 'textPrimary'} backgroundColor={isSelected ? 'accent' : 'background'} />
+      <IconCircle
+        icon={icon}
+        diameter={52}
+        color={isSelected ? 'background' : 'textPrimary'}
+        backgroundColor={isSelected ? 'accent' : 'background'}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: {marginTop: -17, padding: 4, borderRadius: radii.pill, backgroundColor: colors.surfaceLight},
+  ring: {
+    marginTop: -17,
+    padding: 4,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceLight,
+  },
 });

@@ -4,18 +4,25 @@ import type {RootParamList} from './routeTypes';
 import {stackRoutes} from './stackRoutes';
 import {tabRoutes} from './tabRoutes';
 
-export function createLinking(appLinks: AppLinks): LinkingOptions<RootParamList> {
+export function createLinking(
+  appLinks: AppLinks,
+): LinkingOptions<RootParamList> {
   return {
-    // The native projects decide which web host opens the app.
-    prefixes: ['pahiya://', 'https://*'],
+    prefixes: ['pahiya://'],
     getInitialURL: () => appLinks.getInitialUrl(),
     subscribe: listener => appLinks.subscribe(listener),
     config: {
       // Back from a linked screen leads to Home, not out of the app.
       initialRouteName: 'Tabs',
       screens: {
-        Tabs: {screens: Object.fromEntries(tabRoutes.map(({name, path}) => [name, path]))},
-        ...Object.fromEntries(stackRoutes.map(({name, path, parse}) => [name, {path, parse}])),
+        Tabs: {
+          screens: Object.fromEntries(
+            tabRoutes.map(({name, path}) => [name, path]),
+          ),
+        },
+        ...Object.fromEntries(
+          stackRoutes.map(({name, path, parse}) => [name, {path, parse}]),
+        ),
       },
     },
   };

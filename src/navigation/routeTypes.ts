@@ -1,7 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
-import type {NativeStackNavigationOptions, NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import type {ComponentType} from 'react';
+import type {FunctionComponent} from 'react';
 import type {components} from '../api/generated/schema';
 
 type Schemas = components['schemas'];
@@ -10,7 +13,14 @@ export type ResearchSegment = 'newCars' | 'usedCars' | 'newBikes' | 'usedBikes';
 
 export type TabParamList = {
   Home: undefined;
-  Research: {segment: ResearchSegment; bodyType?: Schemas['BodyType']; priceBandId?: string; status?: 'upcoming'} | undefined;
+  Research:
+    | {
+        segment: ResearchSegment;
+        bodyType?: Schemas['BodyType'];
+        priceBandId?: string;
+        status?: 'upcoming';
+      }
+    | undefined;
   Sell: undefined;
   News: {kind?: 'news' | 'review' | 'launch'} | undefined;
   More: undefined;
@@ -20,7 +30,11 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ModelDetail: {modelId: string};
   ModelGallery: {modelId: string; photoIndex?: number};
-  UsedListings: {vehicleType: Schemas['VehicleType']; brandId: string; modelId: string};
+  UsedListings: {
+    vehicleType: Schemas['VehicleType'];
+    brandId: string;
+    modelId: string;
+  };
   Search: undefined;
   Article: {articleId: string};
   Feedback: {text?: string} | undefined;
@@ -41,28 +55,33 @@ export type RootParamList = {
   Brochure: {modelId: string};
   OfflineLibrary: undefined;
   Dealers: {vehicleType?: Schemas['VehicleType']; brandId?: string} | undefined;
-  BookTestDrive: {modelId?: string; variantId?: string; dealerId?: string} | undefined;
+  BookTestDrive:
+    {modelId?: string; variantId?: string; dealerId?: string} | undefined;
   BookingConfirmation: {bookingId: string};
   MyBookings: undefined;
   Shortlist: undefined;
 };
 
-export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+export type ScreenProps<Name extends keyof RootParamList> =
+  NativeStackScreenProps<RootParamList, Name>;
 
-export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
+export type TabScreenProps<Name extends keyof TabParamList> =
+  BottomTabScreenProps<TabParamList, Name>;
 
 /** One row of the route table. */
-export type StackRoute = {
-  [Name in keyof RootParamList]: {
+export type StackRoute<
+  Names extends keyof RootParamList = keyof RootParamList,
+> = {
+  [Name in Names]: {
     name: Name;
     /** A function, so that a screen's module loads only when the screen first opens. */
-    getComponent: () => ComponentType<ScreenProps<Name>>;
+    getComponent: () => FunctionComponent<ScreenProps<Name>>;
     /** The deep link's path pattern. Parameters arrive as strings unless `parse` converts them. */
     path: string;
     parse?: Record<string, (text: string) => unknown>;
     options?: NativeStackNavigationOptions;
   };
-}[keyof RootParamList];
+}[Names];
 
 type AppParamList = RootParamList;
 

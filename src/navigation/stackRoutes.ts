@@ -15,4 +15,20 @@ import {sellRoutes} from './routes/sellRoutes';
 import {shortlistRoutes} from './routes/shortlistRoutes';
 import type {StackRoute} from './routeTypes';
 
-export const stackRoutes: StackRoute[] = [...accountRoutes, ...bookingRoutes, ...compareRoutes, ...dealerRoutes, ...emiRoutes, ...enquiryRoutes, ...libraryRoutes, ...listingRoutes, ...moreRoutes, ...newsRoutes, ...researchRoutes, ...reviewRoutes, ...searchRoutes, ...sellRoutes, ...shortlistRoutes];
+export const stackRoutes: StackRoute[] = [
+  ...accountRoutes,
+  ...bookingRoutes,
+  ...compareRoutes,
+  ...dealerRoutes,
+  ...emiRoutes,
+  ...enquiryRoutes,
+  ...libraryRoutes,
+  ...listingRoutes,
+  ...moreRoutes,
+  ...newsRoutes,
+  ...researchRoutes,
+  ...reviewRoutes,
+  ...searchRoutes,
+  ...sellRoutes,
+  ...shortlistRoutes,
+];

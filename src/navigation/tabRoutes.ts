@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {FunctionComponent} from 'react';
 import type {IconName} from '../components/Icon';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
@@ -7,18 +7,23 @@ import {ResearchScreen} from '../screens/research/ResearchScreen';
 import {SellScreen} from '../screens/sell/SellScreen';
 import type {TabParamList, TabScreenProps} from './routeTypes';
 
-export type TabRoute = {
-  [Name in keyof TabParamList]: {
+export type TabRoute<Names extends keyof TabParamList = keyof TabParamList> = {
+  [Name in Names]: {
     name: Name;
-    getComponent: () => ComponentType<TabScreenProps<Name>>;
+    getComponent: () => FunctionComponent<TabScreenProps<Name>>;
     icon: IconName;
     path: string;
   };
-}[keyof TabParamList];
+}[Names];
 
 export const tabRoutes: TabRoute[] = [
   {name: 'Home', getComponent: () => HomeScreen, icon: 'home', path: ''},
-  {name: 'Research', getComponent: () => ResearchScreen, icon: 'directions-car', path: 'research'},
+  {
+    name: 'Research',
+    getComponent: () => ResearchScreen,
+    icon: 'directions-car',
+    path: 'research',
+  },
   {name: 'Sell', getComponent: () => SellScreen, icon: 'add', path: 'sell'},
   {name: 'News', getComponent: () => NewsScreen, icon: 'article', path: 'news'},
   {name: 'More', getComponent: () => MoreScreen, icon: 'menu', path: 'more'},

@@ -1,3 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-export const compareSlice = createSlice({name: 'compare', initialState: {}, reducers: {}});
+export const compareSlice = createSlice({
+  name: 'compare',
+  initialState: {},
+  reducers: {},
+});

@@ -1,4 +1,12 @@
-import {configureStore, createListenerMiddleware, type Middleware, type Store, type ThunkAction, type ThunkDispatch, type UnknownAction} from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Middleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import type {AppServices} from '../api/AppServices';
 import {baseApi} from '../api/baseApi';
@@ -10,7 +18,12 @@ import {isSessionEnded, sessionExpired, signedIn} from './sessionSlice';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 
-export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  AppServices,
+  UnknownAction
+>;
 
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 

@@ -7,8 +7,13 @@ const MAX_RETRY_DELAY_MS = 5_000;
  * Retries a failed read until it succeeds. redux-persist writes nothing for a key
  * while its read is pending, but after a failed read it writes the initial state.
  */
-export function createRetryingStorage(storage: KeyValueStorage): KeyValueStorage {
-  async function getItem(key: string, retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<string | null> {
+export function createRetryingStorage(
+  storage: KeyValueStorage,
+): KeyValueStorage {
+  async function getItem(
+    key: string,
+    retryDelayMs = FIRST_RETRY_DELAY_MS,
+  ): Promise<string | null> {
     try {
       return await storage.getItem(key);
     } catch {

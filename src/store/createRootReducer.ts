@@ -27,7 +27,13 @@ export function createRootReducer(keyValueStorage: KeyValueStorage) {
   ): Reducer<State & {_persist: PersistState}> {
     return persistReducer(
       // With a timeout, a slow read would be overwritten by the initial state.
-      {key: slice.name, storage, version: STORAGE_FORMAT_VERSION, timeout: 0, throttle},
+      {
+        key: slice.name,
+        storage,
+        version: STORAGE_FORMAT_VERSION,
+        timeout: 0,
+        throttle,
+      },
       slice.reducer,
     );
   }

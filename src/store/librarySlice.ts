@@ -1,3 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-export const librarySlice = createSlice({name: 'library', initialState: {}, reducers: {}});
+export const librarySlice = createSlice({
+  name: 'library',
+  initialState: {},
+  reducers: {},
+});

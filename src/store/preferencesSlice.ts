@@ -30,8 +30,13 @@ export const preferencesSlice = createSlice({
       state.language = action.payload;
     },
     searchRecorded(state, {payload: text}: PayloadAction<string>) {
-      const others = state.recentSearches.filter(other => other.toLowerCase() !== text.toLowerCase());
-      state.recentSearches = [text, ...others].slice(0, MAX_RECENT_SEARCH_COUNT);
+      const others = state.recentSearches.filter(
+        other => other.toLowerCase() !== text.toLowerCase(),
+      );
+      state.recentSearches = [text, ...others].slice(
+        0,
+        MAX_RECENT_SEARCH_COUNT,
+      );
     },
     recentSearchesCleared(state) {
       state.recentSearches = [];
@@ -43,4 +48,9 @@ export const preferencesSlice = createSlice({
     }),
 });
 
-export const {citySelected, languageSelected, searchRecorded, recentSearchesCleared} = preferencesSlice.actions;
+export const {
+  citySelected,
+  languageSelected,
+  searchRecorded,
+  recentSearchesCleared,
+} = preferencesSlice.actions;

@@ -23,28 +23,44 @@ export const responseCacheSlice = createSlice({
   name: 'responseCache',
   initialState,
   reducers: {
-    responseStored(state, {payload}: PayloadAction<Omit<CachedResponse, 'sizeBytes'>>) {
+    responseStored(
+      state,
+      {payload}: PayloadAction<Omit<CachedResponse, 'sizeBytes'>>,
+    ) {
       const sizeBytes = measureStoredBytes(payload);
       const others = omitResponse(state, payload.key);
       return {
-        responses: sizeBytes > MAX_CACHE_BYTES ? others : takeWithinLimit([{...payload, sizeBytes}, ...others]),
+        responses:
+          sizeBytes > MAX_CACHE_BYTES
+            ? others
+            : takeWithinLimit([{...payload, sizeBytes}, ...others]),
       };
     },
-    responseRemoved: (state, action: PayloadAction<string>) => ({responses: omitResponse(state, action.payload)}),
+    responseRemoved: (state, action: PayloadAction<string>) => ({
+      responses: omitResponse(state, action.payload),
+    }),
   },
-  extraReducers: builder => builder.addMatcher(isSessionEnded, () => initialState),
+  extraReducers: builder =>
+    builder.addMatcher(isSessionEnded, () => initialState),
 });
 
 export const {responseStored, responseRemoved} = responseCacheSlice.actions;
 
 /** Reads past the Immer draft, which would otherwise wrap every entry in a proxy. */
-function omitResponse(draft: ResponseCacheState, key: string): CachedResponse[] {
-  return (original(draft) ?? draft).responses.filter(response => response.key !== key);
+function omitResponse(
+  draft: ResponseCacheState,
+  key: string,
+): CachedResponse[] {
+  return (original(draft) ?? draft).responses.filter(
+    response => response.key !== key,
+  );
 }
 
 function takeWithinLimit(responses: CachedResponse[]): CachedResponse[] {
   let totalBytes = 0;
-  return responses.filter(({sizeBytes}) => (totalBytes += sizeBytes) <= MAX_CACHE_BYTES);
+  return responses.filter(
+    ({sizeBytes}) => (totalBytes += sizeBytes) <= MAX_CACHE_BYTES,
+  );
 }
 
 /** redux-persist encodes a value twice, and UTF-8 takes up to 3 bytes a code unit. */

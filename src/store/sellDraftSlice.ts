@@ -1,3 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-export const sellDraftSlice = createSlice({name: 'sellDraft', initialState: {}, reducers: {}});
+export const sellDraftSlice = createSlice({
+  name: 'sellDraft',
+  initialState: {},
+  reducers: {},
+});

@@ -19,7 +19,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, action: PayloadAction<SessionUser>) => ({user: action.payload, isExpired: false}),
+    signedIn: (_state, action: PayloadAction<SessionUser>) => ({
+      user: action.payload,
+      isExpired: false,
+    }),
     /** Slices with private data clear it on this action, but not on `sessionExpired`. */
     signedOut: () => initialState,
     sessionExpired: () => ({user: null, isExpired: true}),

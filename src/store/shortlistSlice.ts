@@ -1,3 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-export const shortlistSlice = createSlice({name: 'shortlist', initialState: {}, reducers: {}});
+export const shortlistSlice = createSlice({
+  name: 'shortlist',
+  initialState: {},
+  reducers: {},
+});

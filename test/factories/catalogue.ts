@@ -1,10 +1,15 @@
 import type {Schemas} from '../../src/api/apiTypes';
 
-export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
+export function buildPage<Item>(
+  items: Item[],
+  nextCursor: string | null = null,
+) {
   return {items, nextCursor};
 }
 
-export function buildModelSummary(values: Partial<Schemas['ModelSummary']> = {}): Schemas['ModelSummary'] {
+export function buildModelSummary(
+  values: Partial<Schemas['ModelSummary']> = {},
+): Schemas['ModelSummary'] {
   return {
     id: 'creta',
     brandId: 'hyundai',
@@ -25,7 +30,9 @@ export function buildModelSummary(values: Partial<Schemas['ModelSummary']> = {})
   };
 }
 
-export function buildVariant(values: Partial<Schemas['Variant']> = {}): Schemas['Variant'] {
+export function buildVariant(
+  values: Partial<Schemas['Variant']> = {},
+): Schemas['Variant'] {
   return {
     id: 'creta-e',
     modelId: 'creta',
@@ -39,12 +46,16 @@ export function buildVariant(values: Partial<Schemas['Variant']> = {}): Schemas[
     seatCount: 5,
     mileageKmpl: 17.4,
     rangeKm: null,
-    specs: {'Engine and gearbox': [{label: 'Power', value: '113', unit: 'bhp'}]},
+    specs: {
+      'Engine and gearbox': [{label: 'Power', value: '113', unit: 'bhp'}],
+    },
     ...values,
   };
 }
 
-export function buildModelDetail(values: Partial<Schemas['ModelDetail']> = {}): Schemas['ModelDetail'] {
+export function buildModelDetail(
+  values: Partial<Schemas['ModelDetail']> = {},
+): Schemas['ModelDetail'] {
   const photos = ['red', 'white'].map((colour, order) => ({
     id: colour,
     url: `/media/editorial/creta-${colour}.jpg`,
@@ -64,10 +75,19 @@ export function buildModelDetail(values: Partial<Schemas['ModelDetail']> = {}): 
     variants: [buildVariant()],
     colours: [
       {id: 'red', name: 'Fiery Red', hex: '#C3141E', photoUrl: photos[0].url},
-      {id: 'white', name: 'Atlas White', hex: '#F4F5F7', photoUrl: photos[1].url},
+      {
+        id: 'white',
+        name: 'Atlas White',
+        hex: '#F4F5F7',
+        photoUrl: photos[1].url,
+      },
     ],
     photos,
-    reviewSummary: {reviewCount: 0, averageStars: null, starCounts: [0, 0, 0, 0, 0]},
+    reviewSummary: {
+      reviewCount: 0,
+      averageStars: null,
+      starCounts: [0, 0, 0, 0, 0],
+    },
     similarModels: [],
     ...values,
   };

@@ -11,8 +11,15 @@ interface RenderOptions {
 }
 
 /** Renders the whole app, opened at `path`, and waits until it has painted. */
-export async function renderApp({api, path = '', device = createFakeDevice()}: RenderOptions) {
-  const appLinks = {...device.appLinks, getInitialUrl: async () => `pahiya://${path}`};
+export async function renderApp({
+  api,
+  path = '',
+  device = createFakeDevice(),
+}: RenderOptions) {
+  const appLinks = {
+    ...device.appLinks,
+    getInitialUrl: async () => `pahiya://${path}`,
+  };
   render(<App device={{...device, appLinks}} apiBaseUrl={api.url} />);
   await screen.findAllByRole('button');
   return {device};

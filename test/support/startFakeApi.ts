@@ -20,7 +20,11 @@ export class FakeResponse {
   ) {}
 }
 
-export function createErrorResponse(status: number, errorCode: string, fieldErrors?: object) {
+export function createErrorResponse(
+  status: number,
+  errorCode: string,
+  fieldErrors?: object,
+) {
   return new FakeResponse(status, {errorCode, message: errorCode, fieldErrors});
 }
 
@@ -35,7 +39,10 @@ afterEach(() => stopFunctions.splice(0).forEach(stopServer => stopServer()));
  * Serves `routes` on loopback until the test ends. Any other request goes to
  * `upstreamUrl` if that is given, and otherwise gets a 404.
  */
-export async function startFakeApi(routes: FakeRoutes = {}, upstreamUrl?: string) {
+export async function startFakeApi(
+  routes: FakeRoutes = {},
+  upstreamUrl?: string,
+) {
   const requests: FakeRequest[] = [];
   let isReachable = true;
 
@@ -51,24 +58,38 @@ export async function startFakeApi(routes: FakeRoutes = {}, upstreamUrl?: string
       route: `${incoming.method} ${url.pathname}`,
       query: Object.fromEntries(url.searchParams),
       headers: incoming.headers,
-      body: isJson && content.length > 0 ? JSON.parse(content.toString()) : undefined,
+      body:
+        isJson && content.length > 0
+          ? JSON.parse(content.toString())
+          : undefined,
     };
     requests.push(request);
 
     if (!(request.route in routes) && upstreamUrl) {
       const {method, headers} = incoming;
-      const upstream = requestUpstream(upstreamUrl + incoming.url, {method, headers}, response => {
-        outgoing.writeHead(response.statusCode, response.headers).flushHeaders();
-        response.pipe(outgoing);
-      });
+      const upstream = requestUpstream(
+        upstreamUrl + incoming.url,
+        {method, headers},
+        response => {
+          outgoing
+            .writeHead(response.statusCode, response.headers)
+            .flushHeaders();
+          response.pipe(outgoing);
+        },
+      );
       outgoing.on('close', () => upstream.destroy());
       upstream.on('error', () => outgoing.destroy()).end(content);
       return;
     }
-    const route = routes[request.route] ?? createErrorResponse(404, 'NOT_FOUND');
+    const route =
+      routes[request.route] ?? createErrorResponse(404, 'NOT_FOUND');
     const result = typeof route === 'function' ? await route(request) : route;
-    const {status, body, headers} = result instanceof FakeResponse ? result : new FakeResponse(200, result);
-    outgoing.writeHead(status, {'Content-Type': 'application/json', ...headers});
+    const {status, body, headers} =
+      result instanceof FakeResponse ? result : new FakeResponse(200, result);
+    outgoing.writeHead(status, {
+      'Content-Type': 'application/json',
+      ...headers,
+    });
     outgoing.end(Buffer.isBuffer(body) ? body : JSON.stringify(body));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -78,7 +99,8 @@ export async function startFakeApi(routes: FakeRoutes = {}, upstreamUrl?: string
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     routes,
     requests,
-    getRequests: (route: string) => requests.filter(request => request.route === route),
+    getRequests: (route: string) =>
+      requests.filter(request => request.route === route),
     /** While false, every connection is dropped. */
     setReachable(value: boolean) {
       isReachable = value;

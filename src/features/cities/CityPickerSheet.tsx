@@ -25,14 +25,24 @@ export function CityPickerSheet(props: CityPickerSheetProps) {
   return props.isOpen ? <OpenCityPickerSheet {...props} /> : null;
 }
 
-function OpenCityPickerSheet({onClose, cityId, onChange, message}: CityPickerSheetProps) {
+function OpenCityPickerSheet({
+  onClose,
+  cityId,
+  onChange,
+  message,
+}: CityPickerSheetProps) {
   const {t} = useTranslation();
   const language = useLanguage();
   const [searchText, setSearchText] = useState('');
   const cities = searchCities(searchText).slice(0, MAX_ROW_COUNT);
 
   return (
-    <Sheet isOpen isFullHeight onClose={onClose} title={t('home.chooseCity')} header={<CitySearchField onChangeText={setSearchText} />}>
+    <Sheet
+      isOpen
+      isFullHeight
+      onClose={onClose}
+      title={t('home.chooseCity')}
+      header={<CitySearchField onChangeText={setSearchText} />}>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
       <View>
         {cities.map(city => (
@@ -48,13 +58,19 @@ function OpenCityPickerSheet({onClose, cityId, onChange, message}: CityPickerShe
           />
         ))}
       </View>
-      {cities.length === 0 && <AppText color="textSecondary">{t('home.noCityMatches')}</AppText>}
+      {cities.length === 0 && (
+        <AppText color="textSecondary">{t('home.noCityMatches')}</AppText>
+      )}
     </Sheet>
   );
 }
 
 /** Holds its own text, because props reach a sheet's portal one render late. */
-function CitySearchField({onChangeText}: {onChangeText: (text: string) => void}) {
+function CitySearchField({
+  onChangeText,
+}: {
+  onChangeText: (text: string) => void;
+}) {
   const {t} = useTranslation();
   const [text, setText] = useState('');
   return (

@@ -15,16 +15,29 @@ interface GalleryScreenContentProps<Data> {
 }
 
 /** The full-screen gallery of a model or a listing, with its loading and error states. */
-export function GalleryScreenContent<Data>({query, toAlbum, initialIndex = 0}: GalleryScreenContentProps<Data>) {
+export function GalleryScreenContent<Data>({
+  query,
+  toAlbum,
+  initialIndex = 0,
+}: GalleryScreenContentProps<Data>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   if (query.data !== undefined) {
-    return <PhotoGallery album={toAlbum(query.data)} initialIndex={initialIndex} onClose={navigation.goBack} />;
+    return (
+      <PhotoGallery
+        album={toAlbum(query.data)}
+        initialIndex={initialIndex}
+        onClose={navigation.goBack}
+      />
+    );
   }
   return (
     <Screen>
       <ScreenHeader title={t('gallery.title')} onBack={navigation.goBack} />
-      <QueryContent query={query} skeleton={<SkeletonRows photoPosition="top" rowCount={1} />} errorTitle={t('gallery.errorTitle')}>
+      <QueryContent
+        query={query}
+        skeleton={<SkeletonRows photoPosition="top" rowCount={1} />}
+        errorTitle={t('gallery.errorTitle')}>
         {() => null}
       </QueryContent>
     </Screen>

@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View, type LayoutRectangle} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
@@ -21,7 +26,11 @@ interface PhotoGalleryProps {
   onClose: () => void;
 }
 
-export function PhotoGallery({album: {title, photos}, initialIndex, onClose}: PhotoGalleryProps) {
+export function PhotoGallery({
+  album: {title, photos},
+  initialIndex,
+  onClose,
+}: PhotoGalleryProps) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const [requestedIndex, setIndex] = useState(initialIndex);
@@ -38,18 +47,47 @@ export function PhotoGallery({album: {title, photos}, initialIndex, onClose}: Ph
         onBack={onClose}
         trailing={
           share.isPending ? (
-            <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} style={styles.spinner} />
+            <ActivityIndicator
+              color={colors.accent}
+              aria-label={t('common.loading')}
+              style={styles.spinner}
+            />
           ) : (
-            <IconButton icon="share" label={t('gallery.share')} isDisabled={isOffline || !photo} onPress={share.runAction} />
+            <IconButton
+              icon="share"
+              label={t('gallery.share')}
+              isDisabled={isOffline || !photo}
+              onPress={share.runAction}
+            />
           )
         }
       />
       <OfflineNotice message={t('gallery.offline')} />
-      <View style={styles.viewport} onLayout={event => setViewport(event.nativeEvent.layout)}>
-        {viewport && <ZoomablePager photos={photos} index={index} onIndexChange={setIndex} width={viewport.width} height={viewport.height} />}
+      <View
+        style={styles.viewport}
+        onLayout={event => setViewport(event.nativeEvent.layout)}>
+        {viewport && (
+          <ZoomablePager
+            photos={photos}
+            index={index}
+            onIndexChange={setIndex}
+            width={viewport.width}
+            height={viewport.height}
+          />
+        )}
       </View>
-      <AppText variant="caption" color="textSecondary" aria-live="polite" style={styles.caption}>
-        {[t('common.photoPosition', {position: index + 1, total: photos.length}), photo?.credit && t('gallery.credit', {credit: photo.credit})]
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        aria-live="polite"
+        style={styles.caption}>
+        {[
+          t('common.photoPosition', {
+            position: index + 1,
+            total: photos.length,
+          }),
+          photo?.credit && t('gallery.credit', {credit: photo.credit}),
+        ]
           .filter(Boolean)
           .join(' · ')}
       </AppText>
@@ -62,5 +100,9 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.gallery},
   spinner: {width: sizes.touchTarget},
   viewport: {flex: 1, overflow: 'hidden'},
-  caption: {paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, textAlign: 'center'},
+  caption: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    textAlign: 'center',
+  },
 });

@@ -15,23 +15,37 @@ interface ThumbnailStripProps {
   onIndexChange: (index: number) => void;
 }
 
-export function ThumbnailStrip({photos, index, onIndexChange}: ThumbnailStripProps) {
+export function ThumbnailStrip({
+  photos,
+  index,
+  onIndexChange,
+}: ThumbnailStripProps) {
   const {t} = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({x: Math.max(0, index - 1.5) * (THUMBNAIL_WIDTH + spacing.xs)});
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, index - 1.5) * (THUMBNAIL_WIDTH + spacing.xs),
+    });
   }, [index]);
 
   return (
-    <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
       {photos.map((photo, photoIndex) => (
         <Touchable
           key={`${photoIndex}:${photo.url}`}
           aria-label={t('gallery.showPhoto', {position: photoIndex + 1})}
           aria-selected={photoIndex === index}
           onPress={() => onIndexChange(photoIndex)}
-          style={[styles.thumbnail, photoIndex === index && styles.selectedThumbnail]}>
+          style={[
+            styles.thumbnail,
+            photoIndex === index && styles.selectedThumbnail,
+          ]}>
           <MediaPhoto path={photo.url} borderRadius={radii.thumbnail - 2} />
         </Touchable>
       ))}
@@ -41,7 +55,17 @@ export function ThumbnailStrip({photos, index, onIndexChange}: ThumbnailStripPro
 
 const styles = StyleSheet.create({
   strip: {flexGrow: 0},
-  content: {flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md},
-  thumbnail: {width: THUMBNAIL_WIDTH, borderWidth: 2, borderRadius: radii.thumbnail, borderColor: colors.gallery},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.md,
+  },
+  thumbnail: {
+    width: THUMBNAIL_WIDTH,
+    borderWidth: 2,
+    borderRadius: radii.thumbnail,
+    borderColor: colors.gallery,
+  },
   selectedThumbnail: {borderColor: colors.accent},
 });

@@ -14,10 +14,22 @@ interface ZoomablePagerProps {
   height: number;
 }
 
-export function ZoomablePager({photos, index, onIndexChange, width, height}: ZoomablePagerProps) {
+export function ZoomablePager({
+  photos,
+  index,
+  onIndexChange,
+  width,
+  height,
+}: ZoomablePagerProps) {
   const {t} = useTranslation();
   const getMediaUri = useMediaUri();
-  const {gesture, pagerStyle, zoomStyle} = usePagerGestures({pageCount: photos.length, index, onIndexChange, width, height});
+  const {gesture, pagerStyle, zoomStyle} = usePagerGestures({
+    pageCount: photos.length,
+    index,
+    onIndexChange,
+    width,
+    height,
+  });
 
   return (
     <GestureDetector gesture={gesture}>
@@ -26,14 +38,27 @@ export function ZoomablePager({photos, index, onIndexChange, width, height}: Zoo
           {photos.map(
             ({url}, pageIndex) =>
               Math.abs(pageIndex - index) <= 1 && (
-                <View key={pageIndex} aria-hidden={pageIndex !== index} style={[styles.page, {left: pageIndex * width, width, height}]}>
+                <View
+                  key={pageIndex}
+                  aria-hidden={pageIndex !== index}
+                  style={[
+                    styles.page,
+                    {left: pageIndex * width, width, height},
+                  ]}>
                   <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
                     {/* The carousel's cached size shows until the full-size photo covers it. */}
-                    <Image source={{uri: getMediaUri(url, 'hero')}} resizeMode="contain" style={StyleSheet.absoluteFill} />
+                    <Image
+                      source={{uri: getMediaUri(url, 'hero')}}
+                      resizeMode="contain"
+                      style={StyleSheet.absoluteFill}
+                    />
                     {pageIndex === index && (
                       <Image
                         source={{uri: getMediaUri(url, 'full')}}
-                        alt={t('common.photoPosition', {position: pageIndex + 1, total: photos.length})}
+                        alt={t('common.photoPosition', {
+                          position: pageIndex + 1,
+                          total: photos.length,
+                        })}
                         resizeMode="contain"
                         resizeMethod="none"
                         style={StyleSheet.absoluteFill}

@@ -5,7 +5,10 @@ import {useServices} from '../../hooks/useServices';
 import type {AlbumPhoto} from './Album';
 
 /** Returns a function that downloads the full-size photo and shares it as a file. */
-export function useSharePhoto(): (photo: AlbumPhoto, title: string) => Promise<void> {
+export function useSharePhoto(): (
+  photo: AlbumPhoto,
+  title: string,
+) => Promise<void> {
   const {t} = useTranslation();
   const {fileSystem, shareSheet} = useServices().device;
   const getMediaUri = useMediaUri();

@@ -16,22 +16,47 @@ interface ModelCardProps {
 }
 
 /** A model as a list row. */
-export const ModelCard = memo(function ModelCard({model, onPress, isSelected, isCompact}: ModelCardProps) {
+export const ModelCard = memo(function ModelCard({
+  model,
+  onPress,
+  isSelected,
+  isCompact,
+}: ModelCardProps) {
   const {priceRange, startingPrice, summary} = useModelLabels(model);
   return (
-    <Card onPress={() => onPress(model.id)} isSelected={isSelected} padding={spacing.sm} style={styles.card}>
-      <MediaPhoto path={model.coverUrl} borderRadius={radii.thumbnail} style={isCompact ? styles.compactPhoto : styles.photo} />
+    <Card
+      onPress={() => onPress(model.id)}
+      isSelected={isSelected}
+      padding={spacing.sm}
+      style={styles.card}>
+      <MediaPhoto
+        path={model.coverUrl}
+        borderRadius={radii.thumbnail}
+        style={isCompact ? styles.compactPhoto : styles.photo}
+      />
       <View style={styles.text}>
         <View style={styles.brandRow}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.text}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.text}>
             {model.brandName}
           </AppText>
-          {!isCompact && model.editorRating !== null && <RatingBadge rating={model.editorRating} />}
+          {!isCompact && model.editorRating !== null && (
+            <RatingBadge rating={model.editorRating} />
+          )}
         </View>
-        <AppText variant={isCompact ? 'body' : 'cardTitle'} weight="semiBold" numberOfLines={2}>
+        <AppText
+          variant={isCompact ? 'body' : 'cardTitle'}
+          weight="semiBold"
+          numberOfLines={2}>
           {model.name}
         </AppText>
-        <AppText variant={isCompact ? 'caption' : 'body'} weight="semiBold" color="accent">
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          weight="semiBold"
+          color="accent">
           {isCompact ? startingPrice : priceRange}
         </AppText>
         {!isCompact && (

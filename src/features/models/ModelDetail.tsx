@@ -15,7 +15,10 @@ export function ModelDetail({modelId}: ModelDetailProps) {
   const {t} = useTranslation();
   const query = useCachedQuery(catalogueApi.endpoints.getModel, modelId);
   return (
-    <QueryContent query={query} skeleton={<SkeletonRows />} errorTitle={t('model.errorTitle')}>
+    <QueryContent
+      query={query}
+      skeleton={<SkeletonRows />}
+      errorTitle={t('model.errorTitle')}>
       {model => <AppText>{model.name}</AppText>}
     </QueryContent>
   );

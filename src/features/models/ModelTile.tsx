@@ -8,7 +8,10 @@ interface ModelTileProps {
   onPress: (modelId: string) => void;
 }
 
-export const ModelTile = memo(function ModelTile({model, onPress}: ModelTileProps) {
+export const ModelTile = memo(function ModelTile({
+  model,
+  onPress,
+}: ModelTileProps) {
   const {startingPrice, summary} = useModelLabels(model);
   return (
     <VehicleTile

@@ -12,12 +12,22 @@ interface ModelLabels {
 export function useModelLabels(model: Schemas['ModelSummary']): ModelLabels {
   const {t} = useTranslation();
   const {formatRupeeRange, formatShortRupees, formatMonthYear} = useFormat();
-  const {priceMin, priceMax, status, expectedLaunch, fuels, maxMileageKmpl, maxRangeKm} = model;
+  const {
+    priceMin,
+    priceMax,
+    status,
+    expectedLaunch,
+    fuels,
+    maxMileageKmpl,
+    maxRangeKm,
+  } = model;
   const hasPrice = priceMin !== null && priceMax !== null;
 
   function getSummary(): string {
     if (status === 'upcoming') {
-      return expectedLaunch ? t('model.expectedIn', {month: formatMonthYear(expectedLaunch)}) : t('model.status.upcoming');
+      return expectedLaunch
+        ? t('model.expectedIn', {month: formatMonthYear(expectedLaunch)})
+        : t('model.status.upcoming');
     }
     if (status === 'discontinued') {
       return t('model.status.discontinued');
@@ -25,12 +35,18 @@ export function useModelLabels(model: Schemas['ModelSummary']): ModelLabels {
     const efficiency = maxMileageKmpl
       ? t('model.units.kmpl', {value: Math.round(maxMileageKmpl)})
       : maxRangeKm && t('model.rangeOf', {value: maxRangeKm});
-    return [fuels.map(fuel => t(`vehicle.fuel.${fuel}`)).join(', '), efficiency].filter(Boolean).join(' · ');
+    return [fuels.map(fuel => t(`vehicle.fuel.${fuel}`)).join(', '), efficiency]
+      .filter(Boolean)
+      .join(' · ');
   }
 
   return {
-    priceRange: hasPrice ? formatRupeeRange(priceMin, priceMax) : t('model.priceUnannounced'),
-    startingPrice: hasPrice ? t('model.priceFrom', {price: formatShortRupees(priceMin)}) : t('model.priceUnannounced'),
+    priceRange: hasPrice
+      ? formatRupeeRange(priceMin, priceMax)
+      : t('model.priceUnannounced'),
+    startingPrice: hasPrice
+      ? t('model.priceFrom', {price: formatShortRupees(priceMin)})
+      : t('model.priceUnannounced'),
     summary: getSummary(),
   };
 }

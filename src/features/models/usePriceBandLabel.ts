@@ -11,7 +11,9 @@ export function usePriceBandLabel(): (band: PriceBand) => string {
     if (priceMax === undefined) {
       return t('research.priceAbove', {price: formatShortRupees(priceMin)});
     }
-    return priceMin === 0 ? t('research.priceUnder', {price: formatShortRupees(priceMax)}) : formatRupeeRange(priceMin, priceMax);
+    return priceMin === 0
+      ? t('research.priceUnder', {price: formatShortRupees(priceMax)})
+      : formatRupeeRange(priceMin, priceMax);
   }
   return band => getLabel(band).replace(/\.00/g, '');
 }

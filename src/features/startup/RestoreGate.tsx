@@ -9,7 +9,11 @@ interface RestoreGateProps {
 
 /** Waits for the state that the first paint needs, but not for slow or failing storage. */
 export function RestoreGate({children}: RestoreGateProps) {
-  const restoredFlags = [useIsRestored('preferences'), useIsRestored('session'), useIsRestored('responseCache')];
+  const restoredFlags = [
+    useIsRestored('preferences'),
+    useIsRestored('session'),
+    useIsRestored('responseCache'),
+  ];
   const isRestored = restoredFlags.every(Boolean);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 

@@ -5,11 +5,13 @@ export const errors = {
     MALFORMED_REQUEST: 'Something went wrong. Please try again.',
     UNAUTHENTICATED: 'Please sign in to continue.',
     FORBIDDEN: "You don't have permission to do that.",
-    ACCOUNT_SUSPENDED: 'Your account is suspended. Contact the helpline for help.',
+    ACCOUNT_SUSPENDED:
+      'Your account is suspended. Contact the helpline for help.',
     ENQUIRY_BLOCKED: "This chat is blocked, so messages can't be sent.",
     NOT_FOUND: 'This is no longer available.',
     ID_CONFLICT: 'This was already sent with different details.',
-    VERSION_CONFLICT: 'This has changed since you opened it. Refresh and try again.',
+    VERSION_CONFLICT:
+      'This has changed since you opened it. Refresh and try again.',
     STATUS_CONFLICT: 'Its status has changed. Refresh to see the latest.',
     ALREADY_EXISTS: 'This already exists.',
     RECORD_IN_USE: "This is in use, so it can't be removed.",
@@ -18,7 +20,8 @@ export const errors = {
     MODEL_NOT_LAUNCHED: 'This model is not on sale.',
     REVIEW_EXISTS: 'You have already reviewed this model.',
     BOOKING_LIMIT_REACHED: 'This number already has 3 open test drives.',
-    CANCELLATION_CLOSED: 'It is too late to cancel here. Please call the dealer.',
+    CANCELLATION_CLOSED:
+      'It is too late to cancel here. Please call the dealer.',
     PAYLOAD_TOO_LARGE: 'This file is too large.',
     VALIDATION_FAILED: 'Some details need correcting.',
     PHOTO_INVALID: "This photo can't be read. Please choose another.",
@@ -26,7 +29,8 @@ export const errors = {
     OTP_EXPIRED: 'This code has expired. Ask for a new one.',
     RATE_LIMITED: 'Too many attempts. Please try again later.',
     INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
-    SERVICE_UNAVAILABLE: 'Pahiya is unavailable for a moment. Please try again shortly.',
+    SERVICE_UNAVAILABLE:
+      'Pahiya is unavailable for a moment. Please try again shortly.',
     SMS_UNAVAILABLE: "We couldn't send the SMS. Please try again shortly.",
   },
   waitSeconds_one: 'Too many attempts. Try again in {{count}} second.',

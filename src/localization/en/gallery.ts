@@ -2,7 +2,8 @@ export const gallery = {
   title: 'Photos',
   errorTitle: "Couldn't load the photos",
   share: 'Share',
-  shareFailed: "Couldn't share this photo. Check your connection and try again.",
+  shareFailed:
+    "Couldn't share this photo. Check your connection and try again.",
   offline: "You're offline. Sharing needs a connection.",
   credit: 'Photo: {{credit}}',
   showPhoto: 'Show photo {{position}}',

@@ -9,7 +9,12 @@ export const home = {
   inbox: 'Inbox',
   inboxUnread: 'Inbox, {{unreadCount}} unread',
   errorTitle: "Couldn't load Pahiya",
-  shortcuts: {compare: 'Compare', emi: 'EMI', shortlist: 'Shortlist', dealers: 'Dealers'},
+  shortcuts: {
+    compare: 'Compare',
+    emi: 'EMI',
+    shortlist: 'Shortlist',
+    dealers: 'Dealers',
+  },
   trending: 'Trending',
   upcoming: 'Upcoming launches',
   recentlyViewed: 'Recently viewed',

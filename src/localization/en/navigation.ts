@@ -1,4 +1,10 @@
 export const navigation = {
-  tabs: {Home: 'Home', Research: 'Research', Sell: 'Sell', News: 'News', More: 'More'},
+  tabs: {
+    Home: 'Home',
+    Research: 'Research',
+    Sell: 'Sell',
+    News: 'News',
+    More: 'More',
+  },
   loadMore: 'Show more',
 } as const;

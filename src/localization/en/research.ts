@@ -1,7 +1,18 @@
 export const research = {
-  segments: {newCars: 'New Cars', usedCars: 'Used Cars', newBikes: 'New Bikes', usedBikes: 'Used Bikes'},
+  segments: {
+    newCars: 'New Cars',
+    usedCars: 'Used Cars',
+    newBikes: 'New Bikes',
+    usedBikes: 'Used Bikes',
+  },
   sortBy: 'Sort by',
-  sorts: {popular: 'Popular', priceAsc: 'Lowest price', priceDesc: 'Highest price', rating: 'Top rated', launchDate: 'Launching soon'},
+  sorts: {
+    popular: 'Popular',
+    priceAsc: 'Lowest price',
+    priceDesc: 'Highest price',
+    rating: 'Top rated',
+    launchDate: 'Launching soon',
+  },
   budget: 'Budget',
   bodyType: 'Body type',
   brand: 'Brand',

@@ -12,7 +12,12 @@ export const home: Translation<typeof english> = {
   inbox: 'इनबॉक्स',
   inboxUnread: 'इनबॉक्स, {{unreadCount}} अपठित',
   errorTitle: 'पहिया लोड नहीं हो पाया',
-  shortcuts: {compare: 'तुलना', emi: 'EMI', shortlist: 'पसंदीदा', dealers: 'डीलर'},
+  shortcuts: {
+    compare: 'तुलना',
+    emi: 'EMI',
+    shortlist: 'पसंदीदा',
+    dealers: 'डीलर',
+  },
   trending: 'ट्रेंडिंग',
   upcoming: 'आने वाली गाड़ियाँ',
   recentlyViewed: 'हाल में देखी गईं',

@@ -2,9 +2,20 @@ import type {research as english} from '../en/research';
 import type {Translation} from '../Translation';
 
 export const research: Translation<typeof english> = {
-  segments: {newCars: 'नई कार', usedCars: 'पुरानी कार', newBikes: 'नई बाइक', usedBikes: 'पुरानी बाइक'},
+  segments: {
+    newCars: 'नई कार',
+    usedCars: 'पुरानी कार',
+    newBikes: 'नई बाइक',
+    usedBikes: 'पुरानी बाइक',
+  },
   sortBy: 'क्रम चुनें',
-  sorts: {popular: 'लोकप्रिय', priceAsc: 'सबसे कम क़ीमत', priceDesc: 'सबसे ज़्यादा क़ीमत', rating: 'सबसे अच्छी रेटिंग', launchDate: 'जल्द लॉन्च'},
+  sorts: {
+    popular: 'लोकप्रिय',
+    priceAsc: 'सबसे कम क़ीमत',
+    priceDesc: 'सबसे ज़्यादा क़ीमत',
+    rating: 'सबसे अच्छी रेटिंग',
+    launchDate: 'जल्द लॉन्च',
+  },
   budget: 'बजट',
   bodyType: 'बॉडी टाइप',
   brand: 'ब्रांड',

@@ -4,5 +4,9 @@ import {TabHeader} from '../../components/TabHeader';
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  return (<Screen excludedEdges={['bottom']}><TabHeader title={t('navigation.tabs.Home')} /></Screen>);
+  return (
+    <Screen excludedEdges={['bottom']}>
+      <TabHeader title={t('navigation.tabs.Home')} />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import {TabHeader} from '../../components/TabHeader';
 
 export function MoreScreen() {
   const {t} = useTranslation();
-  return (<Screen excludedEdges={['bottom']}><TabHeader title={t('navigation.tabs.More')} /></Screen>);
+  return (
+    <Screen excludedEdges={['bottom']}>
+      <TabHeader title={t('navigation.tabs.More')} />
+    </Screen>
+  );
 }

@@ -4,5 +4,9 @@ import {TabHeader} from '../../components/TabHeader';
 
 export function NewsScreen() {
   const {t} = useTranslation();
-  return (<Screen excludedEdges={['bottom']}><TabHeader title={t('navigation.tabs.News')} /></Screen>);
+  return (
+    <Screen excludedEdges={['bottom']}>
+      <TabHeader title={t('navigation.tabs.News')} />
+    </Screen>
+  );
 }

@@ -2,7 +2,10 @@ import {Screen} from '../../components/Screen';
 import {ModelDetail} from '../../features/models/ModelDetail';
 import type {ScreenProps} from '../../navigation/routeTypes';
 
-export function ModelDetailScreen({route, navigation}: ScreenProps<'ModelDetail'>) {
+export function ModelDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ModelDetail'>) {
   const {modelId} = route.params;
   return (
     <Screen excludedEdges={['top']}>

@@ -14,7 +14,13 @@ import {usePriceBandLabel} from '../../features/models/usePriceBandLabel';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import type {ModelSelection} from './modelSelection';
 
-const SORTS = ['popular', 'priceAsc', 'priceDesc', 'rating', 'launchDate'] as const;
+const SORTS = [
+  'popular',
+  'priceAsc',
+  'priceDesc',
+  'rating',
+  'launchDate',
+] as const;
 const STATUSES = ['launched', 'upcoming', 'discontinued'] as const;
 const FUELS = {
   car: ['petrol', 'diesel', 'cng', 'electric', 'hybrid'],
@@ -27,48 +33,80 @@ interface ModelFilterChipsProps {
   onChange: (change: Partial<ModelSelection>) => void;
 }
 
-export function ModelFilterChips({vehicleType, selection, onChange}: ModelFilterChipsProps) {
+export function ModelFilterChips({
+  vehicleType,
+  selection,
+  onChange,
+}: ModelFilterChipsProps) {
   const {t} = useTranslation();
   const getPriceBandLabel = usePriceBandLabel();
   const [hasOpenedBrands, setHasOpenedBrands] = useState(false);
-  const brands = useCachedQuery(catalogueApi.endpoints.listBrands, vehicleType, {skip: !hasOpenedBrands});
+  const brands = useCachedQuery(
+    catalogueApi.endpoints.listBrands,
+    vehicleType,
+    {skip: !hasOpenedBrands},
+  );
 
   return (
     <ChipRow>
-      <SortChip options={SORTS.map(value => ({value, label: t(`research.sorts.${value}`)}))} value={selection.sort} onChange={sort => onChange({sort})} />
+      <SortChip
+        options={SORTS.map(value => ({
+          value,
+          label: t(`research.sorts.${value}`),
+        }))}
+        value={selection.sort}
+        onChange={sort => onChange({sort})}
+      />
       <FilterChip
         label={t('research.budget')}
-        options={PRICE_BANDS[vehicleType].map(band => ({value: band.id, label: getPriceBandLabel(band)}))}
+        options={PRICE_BANDS[vehicleType].map(band => ({
+          value: band.id,
+          label: getPriceBandLabel(band),
+        }))}
         value={selection.priceBandId}
         onChange={priceBandId => onChange({priceBandId})}
       />
       <MultiFilterChip
         label={t('research.bodyType')}
-        options={BODY_TYPES[vehicleType].map(value => ({value, label: t(`vehicle.bodyType.${value}`)}))}
+        options={BODY_TYPES[vehicleType].map(value => ({
+          value,
+          label: t(`vehicle.bodyType.${value}`),
+        }))}
         values={selection.bodyTypes}
         onChange={bodyTypes => onChange({bodyTypes})}
       />
       <MultiFilterChip
         label={t('research.brand')}
-        options={brands.data?.map(({id, name}) => ({value: id, label: name})) ?? []}
+        options={
+          brands.data?.map(({id, name}) => ({value: id, label: name})) ?? []
+        }
         values={selection.brandIds}
         onChange={brandIds => onChange({brandIds})}
         onOpen={() => setHasOpenedBrands(true)}
         placeholder={
-          <QueryContent query={brands} skeleton={<Skeleton height={130} />} errorTitle={t('research.brandsErrorTitle')}>
+          <QueryContent
+            query={brands}
+            skeleton={<Skeleton height={130} />}
+            errorTitle={t('research.brandsErrorTitle')}>
             {() => null}
           </QueryContent>
         }
       />
       <MultiFilterChip
         label={t('research.fuel')}
-        options={FUELS[vehicleType].map(value => ({value, label: t(`vehicle.fuel.${value}`)}))}
+        options={FUELS[vehicleType].map(value => ({
+          value,
+          label: t(`vehicle.fuel.${value}`),
+        }))}
         values={selection.fuels}
         onChange={fuels => onChange({fuels})}
       />
       <FilterChip
         label={t('research.status')}
-        options={STATUSES.map(value => ({value, label: t(`model.status.${value}`)}))}
+        options={STATUSES.map(value => ({
+          value,
+          label: t(`model.status.${value}`),
+        }))}
         value={selection.status}
         onChange={status => onChange({status})}
       />

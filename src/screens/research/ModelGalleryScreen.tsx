@@ -10,7 +10,10 @@ export function ModelGalleryScreen({route}: ScreenProps<'ModelGallery'>) {
     <GalleryScreenContent
       query={query}
       initialIndex={photoIndex}
-      toAlbum={model => ({title: `${model.brandName} ${model.name}`, photos: model.photos})}
+      toAlbum={model => ({
+        title: `${model.brandName} ${model.name}`,
+        photos: model.photos,
+      })}
     />
   );
 }

@@ -23,11 +23,17 @@ interface NewModelBrowserProps {
   preset: TabParamList['Research'];
 }
 
-export function NewModelBrowser({header, vehicleType, preset}: NewModelBrowserProps) {
+export function NewModelBrowser({
+  header,
+  vehicleType,
+  preset,
+}: NewModelBrowserProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isCompact = useIsCompactList();
-  const [selection, setSelection] = useState(() => createSelection(vehicleType, preset));
+  const [selection, setSelection] = useState(() =>
+    createSelection(vehicleType, preset),
+  );
   const [appliedPreset, setAppliedPreset] = useState(preset);
   if (preset !== appliedPreset) {
     setAppliedPreset(preset);
@@ -36,7 +42,10 @@ export function NewModelBrowser({header, vehicleType, preset}: NewModelBrowserPr
 
   const filters = toModelFilters(vehicleType, selection);
   const models = useCachedList(catalogueApi.endpoints.listModels, filters);
-  const openModelRoute = useCallback((modelId: string) => navigation.navigate('ModelDetail', {modelId}), [navigation]);
+  const openModelRoute = useCallback(
+    (modelId: string) => navigation.navigate('ModelDetail', {modelId}),
+    [navigation],
+  );
   const {selectedId, openItem} = usePaneSelection(models.data, openModelRoute);
 
   return (
@@ -44,24 +53,40 @@ export function NewModelBrowser({header, vehicleType, preset}: NewModelBrowserPr
       list={
         <>
           {header}
-          <ModelFilterChips vehicleType={vehicleType} selection={selection} onChange={change => setSelection({...selection, ...change})} />
+          <ModelFilterChips
+            vehicleType={vehicleType}
+            selection={selection}
+            onChange={change => setSelection({...selection, ...change})}
+          />
           <QueryOfflineBanner query={models} />
           <PagedList
             // New filters start at the top of the list.
             key={JSON.stringify(filters)}
             list={models}
-            renderItem={({item}) => <ModelCard model={item} onPress={openItem} isSelected={item.id === selectedId} isCompact={isCompact} />}
+            renderItem={({item}) => (
+              <ModelCard
+                model={item}
+                onPress={openItem}
+                isSelected={item.id === selectedId}
+                isCompact={isCompact}
+              />
+            )}
             errorTitle={t(`research.errorTitle.${vehicleType}`)}
             emptyState={{
               icon: 'filter-alt-off',
               title: t(`research.emptyTitle.${vehicleType}`),
               message: t('research.emptyMessage'),
-              action: {label: t('research.clearFilters'), onPress: () => setSelection(createSelection(vehicleType))},
+              action: {
+                label: t('research.clearFilters'),
+                onPress: () => setSelection(createSelection(vehicleType)),
+              },
             }}
           />
         </>
       }
-      detail={selectedId && <ModelDetail key={selectedId} modelId={selectedId} />}
+      detail={
+        selectedId && <ModelDetail key={selectedId} modelId={selectedId} />
+      }
     />
   );
 }

@@ -5,26 +5,49 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TabHeader} from '../../components/TabHeader';
-import type {ResearchSegment, TabScreenProps} from '../../navigation/routeTypes';
+import type {
+  ResearchSegment,
+  TabScreenProps,
+} from '../../navigation/routeTypes';
 import {spacing} from '../../theme/metrics';
 import {NewModelBrowser} from './NewModelBrowser';
 
-const SEGMENTS: ResearchSegment[] = ['newCars', 'usedCars', 'newBikes', 'usedBikes'];
+const SEGMENTS: ResearchSegment[] = [
+  'newCars',
+  'usedCars',
+  'newBikes',
+  'usedBikes',
+];
 
-export function ResearchScreen({route, navigation}: TabScreenProps<'Research'>) {
+export function ResearchScreen({
+  route,
+  navigation,
+}: TabScreenProps<'Research'>) {
   const {t} = useTranslation();
   const rootNavigation = useNavigation();
-  const segment = SEGMENTS.find(name => name === route.params?.segment) ?? 'newCars';
-  const vehicleType = segment === 'newCars' || segment === 'usedCars' ? 'car' : 'bike';
+  const segment =
+    SEGMENTS.find(name => name === route.params?.segment) ?? 'newCars';
+  const vehicleType =
+    segment === 'newCars' || segment === 'usedCars' ? 'car' : 'bike';
 
   const header = (
     <>
       <TabHeader
         title={t('navigation.tabs.Research')}
-        trailing={<IconButton icon="search" variant="raised" label={t('common.search')} onPress={() => rootNavigation.navigate('Search')} />}
+        trailing={
+          <IconButton
+            icon="search"
+            variant="raised"
+            label={t('common.search')}
+            onPress={() => rootNavigation.navigate('Search')}
+          />
+        }
       />
       <SegmentedControl
-        options={SEGMENTS.map(value => ({value, label: t(`research.segments.${value}`)}))}
+        options={SEGMENTS.map(value => ({
+          value,
+          label: t(`research.segments.${value}`),
+        }))}
         value={segment}
         onChange={value => navigation.replaceParams({segment: value})}
         style={styles.segments}
@@ -34,7 +57,12 @@ export function ResearchScreen({route, navigation}: TabScreenProps<'Research'>) 
 
   return (
     <Screen excludedEdges={['bottom']}>
-      <NewModelBrowser key={segment} header={header} vehicleType={vehicleType} preset={route.params} />
+      <NewModelBrowser
+        key={segment}
+        header={header}
+        vehicleType={vehicleType}
+        preset={route.params}
+      />
     </Screen>
   );
 }

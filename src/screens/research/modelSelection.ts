@@ -15,20 +15,32 @@ export interface ModelSelection {
 }
 
 /** `preset` can come from a link, so an unknown value is ignored. */
-export function createSelection(vehicleType: Schemas['VehicleType'], preset?: TabParamList['Research']): ModelSelection {
+export function createSelection(
+  vehicleType: Schemas['VehicleType'],
+  preset?: TabParamList['Research'],
+): ModelSelection {
   const isUpcoming = preset?.status === 'upcoming';
   return {
     sort: isUpcoming ? 'launchDate' : 'popular',
     brandIds: [],
-    bodyTypes: BODY_TYPES[vehicleType].filter(bodyType => bodyType === preset?.bodyType),
+    bodyTypes: BODY_TYPES[vehicleType].filter(
+      bodyType => bodyType === preset?.bodyType,
+    ),
     fuels: [],
-    priceBandId: PRICE_BANDS[vehicleType].find(band => band.id === preset?.priceBandId)?.id,
+    priceBandId: PRICE_BANDS[vehicleType].find(
+      band => band.id === preset?.priceBandId,
+    )?.id,
     status: isUpcoming ? 'upcoming' : undefined,
   };
 }
 
-export function toModelFilters(vehicleType: Schemas['VehicleType'], selection: ModelSelection): ModelFilters {
-  const priceBand = PRICE_BANDS[vehicleType].find(band => band.id === selection.priceBandId);
+export function toModelFilters(
+  vehicleType: Schemas['VehicleType'],
+  selection: ModelSelection,
+): ModelFilters {
+  const priceBand = PRICE_BANDS[vehicleType].find(
+    band => band.id === selection.priceBandId,
+  );
   return {
     vehicleType,
     sort: selection.sort,

@@ -4,5 +4,9 @@ import {TabHeader} from '../../components/TabHeader';
 
 export function SellScreen() {
   const {t} = useTranslation();
-  return (<Screen excludedEdges={['bottom']}><TabHeader title={t('navigation.tabs.Sell')} /></Screen>);
+  return (
+    <Screen excludedEdges={['bottom']}>
+      <TabHeader title={t('navigation.tabs.Sell')} />
+    </Screen>
+  );
 }

@@ -1,5 +1,9 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {buildModelDetail, buildModelSummary, buildPage} from '../../factories/catalogue';
+import {
+  buildModelDetail,
+  buildModelSummary,
+  buildPage,
+} from '../../factories/catalogue';
 import {closeApp, renderApp} from '../../support/renderApp';
 import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
@@ -18,7 +22,8 @@ test('needs one request for its first paint', async () => {
 
 test('filters by the chosen body type', async () => {
   const api = await startFakeApi({
-    'GET /models': ({query}) => buildPage(query.bodyType === 'sedan' ? [city] : [creta]),
+    'GET /models': ({query}) =>
+      buildPage(query.bodyType === 'sedan' ? [city] : [creta]),
   });
   await renderApp({api, path: 'research'});
 
@@ -31,7 +36,8 @@ test('filters by the chosen body type', async () => {
 
 test('appends the next page', async () => {
   const api = await startFakeApi({
-    'GET /models': ({query}) => (query.cursor ? buildPage([city]) : buildPage([creta], 'next')),
+    'GET /models': ({query}) =>
+      query.cursor ? buildPage([city]) : buildPage([creta], 'next'),
   });
 
   await renderApp({api, path: 'research'});
@@ -41,7 +47,9 @@ test('appends the next page', async () => {
 });
 
 test('recovers from a failed load with Retry', async () => {
-  const api = await startFakeApi({'GET /models': createErrorResponse(503, 'SERVICE_UNAVAILABLE')});
+  const api = await startFakeApi({
+    'GET /models': createErrorResponse(503, 'SERVICE_UNAVAILABLE'),
+  });
   await renderApp({api, path: 'research'});
   const retryButton = await screen.findByRole('button', {name: 'Retry'});
   api.routes['GET /models'] = buildPage([creta]);
@@ -65,7 +73,10 @@ test('shows the last good list under the Offline banner after a restart', async 
 });
 
 test('opens a model from its card', async () => {
-  const api = await startFakeApi({'GET /models': buildPage([creta]), 'GET /models/creta': buildModelDetail({name: 'Creta Knight'})});
+  const api = await startFakeApi({
+    'GET /models': buildPage([creta]),
+    'GET /models/creta': buildModelDetail({name: 'Creta Knight'}),
+  });
   await renderApp({api, path: 'research'});
 
   await userEvent.press(await screen.findByText('Creta'));

@@ -6,8 +6,9 @@ import {createDiskCache} from './createDiskCache.js';
 import {createSampleId} from './createSampleId.js';
 import {renderPhoto, type PhotoRecipe} from './photos/renderPhoto.js';
 
-const EDITORIAL_SIZE = {width: 1600, height: 1000};
-const LISTING_SIZE = {width: 960, height: 600};
+const EDITORIAL_WIDTH = 1600;
+const LISTING_WIDTH = 960;
+const ASPECT_RATIO = 16 / 10;
 const CONCURRENCY = 4;
 
 export interface SamplePhoto {
@@ -36,19 +37,19 @@ export function createPhotoRegistry(): PhotoRegistry {
     const entry = entries.get(key) ?? {recipe, urls: new Set()};
     entry.urls.add(url);
     entries.set(key, entry);
-    return {url, width: recipe.width, height: recipe.height};
+    return {url, width: recipe.width, height: recipe.width / ASPECT_RATIO};
   }
 
   return {
     addEditorialPhoto: imageKey =>
-      addPhoto(`/media/editorial/${createSampleId(imageKey)}.jpg`, {
+      addPhoto(getEditorialPhotoUrl(imageKey), {
         imageKey,
-        ...EDITORIAL_SIZE,
+        width: EDITORIAL_WIDTH,
       }),
     addListingPhoto: (imageKey, listingId) =>
       addPhoto(`/media/listings/${createSampleId(listingId + imageKey)}.jpg`, {
         imageKey,
-        ...LISTING_SIZE,
+        width: LISTING_WIDTH,
       }),
     async writePhotos(mediaStore, onProgress) {
       const cache = createDiskCache<EncodedPhoto>(
@@ -71,4 +72,8 @@ export function createPhotoRegistry(): PhotoRegistry {
       );
     },
   };
+}
+
+export function getEditorialPhotoUrl(imageKey: string): string {
+  return `/media/editorial/${createSampleId(imageKey)}.jpg`;
 }

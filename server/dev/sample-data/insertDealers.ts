@@ -51,6 +51,6 @@ export async function insertDealers({tx}: SampleContext): Promise<void> {
   );
 }
 
-export function getDealerId(city: string, name: string): string {
+function getDealerId(city: string, name: string): string {
   return createSampleId(`dealer/${city}/${name}`);
 }

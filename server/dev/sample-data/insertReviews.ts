@@ -6,7 +6,7 @@ import type {SampleModel} from './catalogue/readSampleModels.js';
 import {createRandom, getCyclicItem, type Random} from './createRandom.js';
 import {createSampleId} from './createSampleId.js';
 import {readJsonFile} from './dataFiles.js';
-import type {SampleUser} from './insertUsers.js';
+import type {SampleUsers} from './insertUsers.js';
 import type {SampleContext} from './SampleContext.js';
 
 const VIEWERS_PER_REVIEW = 7;
@@ -29,7 +29,7 @@ type ReviewTemplate = z.infer<typeof templateSchema>;
 
 export async function insertReviews(
   {tx, now, models}: SampleContext,
-  users: SampleUser[],
+  {fictionalUsers}: SampleUsers,
 ): Promise<void> {
   const templates = readJsonFile('reviews.json', z.array(templateSchema));
   const rows = models
@@ -37,7 +37,7 @@ export async function insertReviews(
     .filter(model => model.viewerCount >= MIN_VIEWER_COUNT)
     .flatMap(model => {
       const random = createRandom(`${model.slug}/reviews`);
-      const authors = random.shuffleItems(users);
+      const authors = random.shuffleItems(fictionalUsers);
       return random
         .shuffleItems(templates.filter(each => isApplicable(each, model)))
         .slice(0, Math.ceil(model.viewerCount / VIEWERS_PER_REVIEW))

@@ -1,16 +1,30 @@
 import type {AppContext} from '../../src/context.js';
 import {runTransaction} from '../../src/db/database.js';
+import {appSettings} from '../../src/db/schema/appSettings.js';
 import {insertCatalogue} from './catalogue/insertCatalogue.js';
 import {readSampleModels} from './catalogue/readSampleModels.js';
 import {createPhotoRegistry} from './createPhotoRegistry.js';
 import {insertArticles} from './insertArticles.js';
+import {insertBookings} from './insertBookings.js';
 import {insertDealers} from './insertDealers.js';
+import {insertEnquiries} from './insertEnquiries.js';
+import {insertFeedback} from './insertFeedback.js';
+import {insertReports} from './insertReports.js';
 import {insertReviews} from './insertReviews.js';
 import {insertUsers} from './insertUsers.js';
+import {insertListings} from './listings/insertListings.js';
 import type {SampleContext} from './SampleContext.js';
 import {writeBrochures} from './writeBrochures.js';
 
 const PROGRESS_STEP_PERCENT = 25;
+
+/** No subscriber number starts with 0, so nobody can dial these. */
+const HELPLINE_SETTINGS = {
+  helplinePhone: '+912000001800',
+  helplineHours: 'Mon–Sat, 9 am – 7 pm',
+  messagingPhone: '+912000001801',
+  grievanceContact: 'Grievance Officer, grievance@pahiya.example',
+};
 
 /**
  * Needs an empty catalogue and the test users. The rows are committed only after
@@ -25,10 +39,11 @@ export async function loadSampleData(
   const photoRegistry = createPhotoRegistry();
   await runTransaction(db, async tx => {
     await insertRows({tx, now: clock.now(), models, photoRegistry});
-    await Promise.all([
-      photoRegistry.writePhotos(mediaStore, createProgressPrinter(printLine)),
-      writeBrochures(mediaStore, models),
-    ]);
+    await photoRegistry.writePhotos(
+      mediaStore,
+      createProgressPrinter(printLine),
+    );
+    await writeBrochures(mediaStore, models);
   });
 }
 
@@ -38,6 +53,12 @@ async function insertRows(sample: SampleContext): Promise<void> {
   await insertDealers(sample);
   const users = await insertUsers(sample);
   await insertReviews(sample, users);
+  await insertListings(sample, users);
+  await insertEnquiries(sample, users);
+  await insertBookings(sample, users);
+  await insertReports(sample, users);
+  await insertFeedback(sample, users);
+  await sample.tx.insert(appSettings).values(HELPLINE_SETTINGS);
 }
 
 function createProgressPrinter(

@@ -1,37 +1,41 @@
-import pLimit from 'p-limit';
+import {buffer} from 'node:stream/consumers';
 import type {MediaStore} from '../../src/media/MediaStore.js';
 import {getStoreKey} from '../../src/media/mediaUrls.js';
 import {renderBrochure} from './brochures/renderBrochure.js';
 import {getCoverPaint, getSceneImageKey} from './catalogue/modelImages.js';
 import type {SampleModel} from './catalogue/readSampleModels.js';
 import {createDiskCache} from './createDiskCache.js';
+import {getEditorialPhotoUrl} from './createPhotoRegistry.js';
 import {createSampleId} from './createSampleId.js';
-import {composeImage} from './photos/composeImage.js';
 
-const COVER_WIDTH = 1200;
-const CONCURRENCY = 2;
-
+/** Each cover is a gallery photo, so the photos must already be in `mediaStore`. */
 export async function writeBrochures(
   mediaStore: MediaStore,
   models: SampleModel[],
 ): Promise<void> {
   const cache = createDiskCache<Buffer>(new URL('brochures/', import.meta.url));
-  const launchedModels = models.filter(({status}) => status === 'launched');
-  await pLimit(CONCURRENCY).map(launchedModels, async model => {
+  for (const model of models.filter(({status}) => status === 'launched')) {
     const content = await cache.getOrCreate(JSON.stringify(model), async () =>
-      renderBrochure(model, await renderCover(model)),
+      renderBrochure(model, await readCover(mediaStore, model)),
     );
     await mediaStore.writeFile(getStoreKey(getBrochureUrl(model)), content);
-  });
+  }
 }
 
 export function getBrochureUrl(model: SampleModel): string {
   return `/media/brochures/${createSampleId(`${model.slug}/brochure`)}.pdf`;
 }
 
-async function renderCover(model: SampleModel): Promise<Buffer> {
-  const image = await composeImage(
+async function readCover(
+  mediaStore: MediaStore,
+  model: SampleModel,
+): Promise<Buffer> {
+  const url = getEditorialPhotoUrl(
     getSceneImageKey(model, getCoverPaint(model)),
   );
-  return image.resize(COVER_WIDTH).jpeg({quality: 78}).toBuffer();
+  const file = await mediaStore.readFile(getStoreKey(url));
+  if (!file) {
+    throw new Error(`The brochure cover ${url} of ${model.slug} is not stored`);
+  }
+  return buffer(file.body);
 }

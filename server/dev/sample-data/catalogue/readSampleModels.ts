@@ -40,6 +40,17 @@ export function findModelOrThrow(
   return model;
 }
 
+export function findVariantOrThrow(
+  model: SampleModel,
+  name: string,
+): SampleVariant {
+  const variant = model.variants.find(candidate => candidate.name === name);
+  if (!variant) {
+    throw new Error(`${model.slug} has no variant named ${name}`);
+  }
+  return variant;
+}
+
 export function getBrandId(vehicleType: string, brandName: string): string {
   return createSampleId(createSlug(vehicleType, brandName));
 }

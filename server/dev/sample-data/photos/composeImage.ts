@@ -1,55 +1,66 @@
 import {fileURLToPath} from 'node:url';
 import {LRUCache} from 'lru-cache';
-import sharp, {type Region, type Sharp} from 'sharp';
-
-const ARTWORK_SIZE = {width: 1600, height: 1000};
-const RAW_FORMAT = {...ARTWORK_SIZE, channels: 4} as const;
+import sharp, {type Region} from 'sharp';
+import {openBitmap, renderBitmap, type Bitmap} from './Bitmap.js';
 
 const CROP_REGIONS: Record<string, Region> = {
   front: {left: 560, top: 200, width: 1040, height: 650},
   rear: {left: 0, top: 200, width: 1040, height: 650},
 };
 
-/** Decoding costs more than composing, and a decoded layer takes 6.4 MB. */
-const decodedLayers = new LRUCache<string, Buffer>({
-  max: 16,
-  ttl: 5_000,
+/** A decoded layer takes about 6 MB, so the cache is small and empties after the load. */
+const decodedLayers = new LRUCache<string, Bitmap>({
+  max: 24,
+  ttl: 10_000,
   ttlAutopurge: true,
   updateAgeOnGet: true,
   ignoreFetchAbort: true,
   fetchMethod: name =>
-    sharp(fileURLToPath(new URL(`artwork/${name}.webp`, import.meta.url)))
-      .ensureAlpha()
-      .raw()
-      .toBuffer(),
+    renderBitmap(
+      sharp(fileURLToPath(new URL(`artwork/${name}.webp`, import.meta.url))),
+    ),
 });
 
 /**
  * `imageKey` is `dashboard`, or `<body>-<paint>/<backdrop>` with an optional
  * `/mirrored`, `/front` or `/rear`: `suv-red/coast/mirrored`.
  */
-export async function composeImage(imageKey: string): Promise<Sharp> {
-  const [vehicle, backdrop, view = ''] = imageKey.split('/');
-  const pixels = backdrop
-    ? await overlayVehicle(`vehicles/${vehicle}`, `backdrops/${backdrop}`)
-    : await decodedLayers.forceFetch(`backdrops/${imageKey}`);
-  const image = sharp(pixels, {raw: RAW_FORMAT})
-    .removeAlpha()
-    .flop(view === 'mirrored');
+export async function composeImage(imageKey: string): Promise<Bitmap> {
+  const [vehicle, backdrop, view] = imageKey.split('/');
+  if (!backdrop) {
+    return decodedLayers.forceFetch(`backdrops/${imageKey}`);
+  }
+  const bitmap = blendLayers(
+    await decodedLayers.forceFetch(`vehicles/${vehicle}`),
+    await decodedLayers.forceFetch(`backdrops/${backdrop}`),
+  );
+  if (!view) {
+    return bitmap;
+  }
+  const image = openBitmap(bitmap);
   const cropRegion = CROP_REGIONS[view];
-  return cropRegion ? image.extract(cropRegion) : image;
+  return renderBitmap(cropRegion ? image.extract(cropRegion) : image.flop());
 }
 
-async function overlayVehicle(
-  vehicleLayer: string,
-  backdropLayer: string,
-): Promise<Buffer> {
-  const [vehicle, backdrop] = await Promise.all([
-    decodedLayers.forceFetch(vehicleLayer),
-    decodedLayers.forceFetch(backdropLayer),
-  ]);
-  return sharp(backdrop, {raw: RAW_FORMAT})
-    .composite([{input: vehicle, raw: RAW_FORMAT}])
-    .raw()
-    .toBuffer();
+/**
+ * Draws the RGBA `vehicle` over the RGB `backdrop`. Skipping transparent pixels
+ * makes this several times faster than sharp's `composite`.
+ */
+function blendLayers(vehicle: Bitmap, backdrop: Bitmap): Bitmap {
+  const rgba = vehicle.pixels;
+  const rgb = Buffer.from(backdrop.pixels);
+  const pixelCount = vehicle.width * vehicle.height;
+  for (let pixel = 0; pixel < pixelCount; pixel++) {
+    const alpha = rgba[pixel * 4 + 3];
+    if (!alpha) {
+      continue;
+    }
+    for (let channel = 0; channel < 3; channel++) {
+      const foreground = rgba[pixel * 4 + channel] ?? 0;
+      const background = rgb[pixel * 3 + channel] ?? 0;
+      rgb[pixel * 3 + channel] =
+        (foreground * alpha + background * (256 - alpha)) >> 8;
+    }
+  }
+  return {...backdrop, pixels: rgb};
 }

@@ -1,20 +1,39 @@
-import {
-  encodePhoto,
-  type EncodedPhoto,
-} from '../../../src/media/encodePhoto.js';
+import type {EncodedPhoto} from '../../../src/media/encodePhoto.js';
+import {PHOTO_WIDTHS} from '../../../src/media/mediaUrls.js';
+import {openBitmap, renderBitmap, type Bitmap} from './Bitmap.js';
 import {composeImage} from './composeImage.js';
 
 export interface PhotoRecipe {
   imageKey: string;
   width: number;
-  height: number;
 }
 
+/**
+ * Produces the same sizes as `encodePhoto`, but faster: the artwork needs no
+ * validation, and each size is scaled from the next larger one.
+ */
 export async function renderPhoto(recipe: PhotoRecipe): Promise<EncodedPhoto> {
-  const image = await composeImage(recipe.imageKey);
-  const input = await image
-    .resize(recipe.width, recipe.height)
-    .tiff({compression: 'none'})
+  let bitmap = await resizeBitmap(
+    await composeImage(recipe.imageKey),
+    recipe.width,
+  );
+  const {width, height} = bitmap;
+  const fullSize = await openBitmap(bitmap)
+    .jpeg({quality: 82, optimiseCoding: false})
     .toBuffer();
-  return encodePhoto(input, recipe.width);
+  const smallerSizes: EncodedPhoto['smallerSizes'] = [];
+  for (const smallerWidth of PHOTO_WIDTHS.toReversed()) {
+    bitmap = await resizeBitmap(bitmap, smallerWidth);
+    const content = await openBitmap(bitmap)
+      .webp({quality: 75, effort: 0})
+      .toBuffer();
+    smallerSizes.push({width: smallerWidth, content});
+  }
+  return {width, height, fullSize, smallerSizes};
+}
+
+async function resizeBitmap(bitmap: Bitmap, width: number): Promise<Bitmap> {
+  return bitmap.width === width
+    ? bitmap
+    : renderBitmap(openBitmap(bitmap).resize({width, kernel: 'cubic'}));
 }

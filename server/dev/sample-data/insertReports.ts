@@ -5,6 +5,10 @@ import {enquiries, messages} from '../../src/db/schema/enquiries.js';
 import {listings} from '../../src/db/schema/listings.js';
 import {reports} from '../../src/db/schema/reports.js';
 import {reviews} from '../../src/db/schema/reviews.js';
+import {
+  formatListingTitle,
+  listingSummaryFields,
+} from '../../src/listings/listingQueries.js';
 import {getMessageId} from './insertEnquiries.js';
 import type {SampleUsers} from './insertUsers.js';
 import {getListingId} from './listings/readNamedListings.js';
@@ -15,14 +19,16 @@ export async function insertReports(
   {tx, now}: SampleContext,
   users: SampleUsers,
 ): Promise<void> {
-  const listingTargets = await tx
-    .select({
-      targetId: listings.id,
-      authorId: listings.sellerId,
-      targetText: listings.description,
-    })
-    .from(listings)
-    .where(eq(listings.id, getListingId('underpriced-brezza')));
+  const listing = getOnlyRow(
+    await tx
+      .select({
+        ...listingSummaryFields,
+        sellerId: listings.sellerId,
+        description: listings.description,
+      })
+      .from(listings)
+      .where(eq(listings.id, getListingId('underpriced-brezza'))),
+  );
   const messageTargets = await tx
     .select({
       targetId: messages.id,
@@ -44,7 +50,9 @@ export async function insertReports(
 
   await tx.insert(reports).values([
     {
-      ...getOnlyRow(listingTargets),
+      targetId: listing.id,
+      authorId: listing.sellerId,
+      targetText: `${formatListingTitle(listing)}\n${listing.description}`,
       targetType: 'listing',
       reporterId: users.getUser('Ananya Iyer').id,
       reason: 'fraud',

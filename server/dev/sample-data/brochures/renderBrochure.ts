@@ -21,6 +21,8 @@ const LIGHT_GREY = '#F0F2F8';
 const MID_GREY = '#B9BFD9';
 const DARK_GREY = '#4A5170';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const DISCLAIMER =
   'Sample brochure by Pahiya, not issued by the manufacturer. Figures are approximate and pictures are illustrations.';
 
@@ -102,7 +104,9 @@ function drawOverview(document: Document, model: SampleModel): void {
     ]),
   );
   drawSubheading(document, 'Colours');
-  const colourNames = Object.keys(model.colours).join('  ·  ');
+  const colourNames = Object.keys(model.colours)
+    .map(name => name.replaceAll(' ', NO_BREAK_SPACE))
+    .join(', ');
   drawText(document, colourNames, 'regular', 11, DARK_GREY);
 }
 

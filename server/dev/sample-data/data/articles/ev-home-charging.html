@@ -22,7 +22,7 @@
   about fire safety and who pays the bill, and a clear letter answers both.
 </p>
 <figure>
-  <img src="muv-green/charging-station" alt="Illustration of a green MUV" />
+  <img src="muv-white/charging-station" alt="Illustration of a white MUV" />
   <figcaption>
     A wall box refills most cars between dinner and breakfast.
   </figcaption>

@@ -17,7 +17,9 @@
   speed, so you rarely need more than a brush of the accelerator.
 </p>
 <figure>
-  <img src="hatchback-blue/street-day" alt="Illustration of a blue hatchback" />
+  <img
+    src="hatchback-orange/street-day"
+    alt="Illustration of an orange hatchback" />
   <figcaption>At 3.86 metres it fits the gaps that SUVs drive past.</figcaption>
 </figure>
 <h2>Lost: the top end</h2>

@@ -18,8 +18,8 @@
 </p>
 <figure>
   <img
-    src="muv-green/charging-station/mirrored"
-    alt="Illustration of a green MUV" />
+    src="muv-white/charging-station/mirrored"
+    alt="Illustration of a white MUV" />
   <figcaption>A 45-minute stop added about 170 km.</figcaption>
 </figure>
 <h2>Real range</h2>

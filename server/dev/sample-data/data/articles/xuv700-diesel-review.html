@@ -17,7 +17,7 @@
   stayed firm all day.
 </p>
 <figure>
-  <img src="suv-blue/desert" alt="Illustration of a blue SUV" />
+  <img src="suv-red/hills-dawn" alt="Illustration of a red SUV" />
   <figcaption>We averaged 15.4 kmpl over 660 km, on a single tank.</figcaption>
 </figure>
 <h2>The driver aids</h2>

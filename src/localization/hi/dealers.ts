@@ -1,4 +1,44 @@
 import type {dealers as english} from '../en/dealers';
 import type {Translation} from '../Translation';
 
-export const dealers: Translation<typeof english> = {};
+export const dealers: Translation<typeof english> = {
+  nearYou: 'आपके आस-पास',
+  locating: 'आपकी लोकेशन ढूँढ रहे हैं…',
+  loading: 'डीलर ढूँढ रहे हैं…',
+  chooseCity: 'शहर चुनें',
+  chooseCityMessage: 'अपने आस-पास या किसी भी शहर के वेरिफ़ाइड शोरूम देखें।',
+  changeCity: '{{area}}, शहर बदलें',
+  locationProblem: {
+    denied:
+      'पहिया के लिए लोकेशन बंद है। डीलर देखने के लिए शहर चुनें, या दूरी देखने के लिए सेटिंग में लोकेशन चालू करें।',
+    unavailable: 'आपकी लोकेशन नहीं मिल सकी। डीलर देखने के लिए शहर चुनें।',
+    abroad: 'लगता है आप भारत से बाहर हैं। डीलर देखने के लिए शहर चुनें।',
+  },
+  showList: 'लिस्ट देखें',
+  showMap: 'नक्शा देखें',
+  brand: 'ब्रांड',
+  brandsErrorTitle: 'ब्रांड लोड नहीं हो सके',
+  errorTitle: 'डीलर लोड नहीं हो सके',
+  emptyTitle: 'कोई डीलर नहीं मिला',
+  emptyCityTitle: '{{city}} में कोई डीलर नहीं',
+  emptyMessage: 'इन फ़िल्टर से अभी कोई वेरिफ़ाइड डीलर नहीं मिला।',
+  nearestCityMessage: 'सबसे नज़दीकी डीलर {{city}} में है।',
+  showCity: '{{city}} देखें',
+  showAllBrands: 'सभी ब्रांड देखें',
+  clusterTitle: 'इस जगह के डीलर',
+  verified: 'वेरिफ़ाइड',
+  distance: '{{distance}} दूर',
+  dealerErrorTitle: 'यह डीलर लोड नहीं हो सका',
+  notFoundTitle: 'अब उपलब्ध नहीं',
+  notFoundMessage: 'यह डीलर अब पहिया पर नहीं है।',
+  call: 'कॉल करें',
+  directions: 'रास्ता',
+  enquire: 'पूछताछ',
+  bookTestDrive: 'टेस्ट ड्राइव बुक करें',
+  offlineNotice: 'पूछताछ या टेस्ट ड्राइव के लिए इंटरनेट चालू करें।',
+  cannotCall: 'इस डिवाइस से कॉल नहीं हो सकती',
+  copyNumber: 'नंबर कॉपी करें',
+  noMapsApp: 'कोई मैप ऐप नहीं मिला',
+  copyAddress: 'पता कॉपी करें',
+  copied: 'कॉपी हो गया',
+};

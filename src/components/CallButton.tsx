@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ExternalLinkButton,
+  type ExternalLinkButtonProps,
+} from './ExternalLinkButton';
+
+interface CallButtonProps extends Partial<
+  Omit<ExternalLinkButtonProps, 'url' | 'fallback'>
+> {
+  /** In E.164 format. */
+  phone: string;
+}
+
+/** Opens the dialler. A tablet without one gets an offer to copy `phone`. */
+export function CallButton({phone, ...buttonProps}: CallButtonProps) {
+  const {t} = useTranslation();
+  return (
+    <ExternalLinkButton
+      label={t('dealers.call')}
+      icon="call"
+      variant="secondary"
+      size="small"
+      {...buttonProps}
+      url={`tel:${phone}`}
+      fallback={{
+        title: t('dealers.cannotCall'),
+        text: phone,
+        copyLabel: t('dealers.copyNumber'),
+      }}
+    />
+  );
+}

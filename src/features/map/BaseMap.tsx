@@ -1,0 +1,55 @@
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import {getScreenOffset, type Camera} from '../../domain/map/camera';
+import type {PinCluster} from '../../domain/map/clusterPins';
+import {TileLabels} from './TileLabels';
+import {TileShapes} from './TileShapes';
+import {OVERDRAW} from './useMapCamera';
+import type {MapFrame} from './useMapFrame';
+
+interface BaseMapProps {
+  frame: MapFrame;
+  liveCamera: SharedValue<Camera>;
+  clusters: readonly PinCluster[];
+}
+
+/**
+ * Android rasterises an Svg to a bitmap of its size, so the map is one Svg
+ * little larger than the viewport, and gestures only transform that bitmap.
+ * Key it by `frame.id`: a new drawing and its transform must mount together.
+ */
+export function BaseMap({frame, liveCamera, clusters}: BaseMapProps) {
+  const frameCamera = frame.camera;
+  const transformStyle = useAnimatedStyle(() => {
+    const camera = liveCamera.get();
+    const offset = getScreenOffset(camera, frameCamera);
+    return {
+      transform: [
+        {translateX: offset.x},
+        {translateY: offset.y},
+        {scale: frameCamera.resolution / camera.resolution},
+      ],
+    };
+  });
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.frame, frame.size, transformStyle]}>
+      <TileShapes frame={frame} />
+      <TileLabels frame={frame} clusters={clusters} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: -OVERDRAW,
+    top: -OVERDRAW,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,16 @@
+export const mapColors = {
+  land: '#10194F',
+  foreignLand: '#0B1340',
+  urbanArea: '#172262',
+  inlandWater: '#17408A',
+  railway: '#2E3A7C',
+  highway: '#38468F',
+  stateBorder: '#39437F',
+  countryBorder: '#5964A8',
+  sea: '#060B2E',
+  coast: '#2556A8',
+  cityLabel: '#D9DCF0',
+  clusterHalo: 'rgba(254, 212, 40, 0.3)',
+  userLocation: '#4C9AFF',
+  userLocationHalo: 'rgba(76, 154, 255, 0.25)',
+} as const;

@@ -30,15 +30,14 @@ const layerZones = layers.flatMap((directories, layerIndex) => {
   );
 });
 
-const screensDirectory = path.join(__dirname, 'src/screens');
-const screenAreaZones = (
-  fs.existsSync(screensDirectory) ? fs.readdirSync(screensDirectory) : []
-).map(area => ({
-  target: `./src/screens/${area}`,
-  from: './src/screens',
-  except: [`./${area}`],
-  message: 'Move code that several screen areas share to features/.',
-}));
+const screenAreaZones = fs
+  .readdirSync(path.join(__dirname, 'src/screens'))
+  .map(area => ({
+    target: `./src/screens/${area}`,
+    from: './src/screens',
+    except: [`./${area}`],
+    message: 'Move code that several screen areas share to features/.',
+  }));
 
 const entryPointZones = [
   {
@@ -91,6 +90,8 @@ module.exports = {
       rules: {
         '@typescript-eslint/ban-ts-comment': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        // It reports the idiomatic `const Card = memo(function Card() {})`.
+        '@typescript-eslint/no-shadow': 'off',
       },
     },
     {

@@ -1,4 +1,5 @@
 import type {Page, Route} from '@playwright/test';
+import {createSession} from './createSession';
 
 /** An exact API path such as `/home`, or a pattern for the path. */
 type PathMatcher = string | RegExp;
@@ -24,12 +25,35 @@ export function createAppDriver(page: Page, apiUrl: string) {
     );
   }
 
+  /** Writes from an empty page on the preview's origin, without starting the app. */
+  async function setStorageItems(items: Record<string, string>): Promise<void> {
+    await page.route('/empty', route =>
+      route.fulfill({contentType: 'text/html', body: ''}),
+    );
+    await page.goto('/empty');
+    await page.evaluate(entries => {
+      Object.assign(localStorage, entries);
+    }, items);
+  }
+
   return {
     /** Loads the preview at `path` and waits for its first render. */
     async openPath(path: string): Promise<void> {
       const options = {timeout: APP_LOAD_TIMEOUT_MS};
       await page.goto(path, options);
       await page.locator('#root > *').first().waitFor(options);
+    },
+
+    /** Stores a session for the next `openPath` to restore, and returns it. */
+    async signIn(phone: string) {
+      const session = await createSession(apiUrl, phone);
+      const {user, ...tokens} = session;
+      await setStorageItems({
+        'secret:sessionTokens': JSON.stringify(tokens),
+        // redux-persist serializes each field of a slice separately.
+        'persist:session': JSON.stringify({user: JSON.stringify(user)}),
+      });
+      return session;
     },
 
     /** Reads from the API directly, for example to look up an id. */
@@ -46,7 +70,12 @@ export function createAppDriver(page: Page, apiUrl: string) {
 
     /** Forces the error state. */
     failRequests: (matcher: PathMatcher) =>
-      interceptRequests(matcher, route => route.fulfill({status: 500})),
+      interceptRequests(matcher, route =>
+        route.fulfill({
+          status: 500,
+          json: {errorCode: 'INTERNAL_ERROR', message: 'Forced failure.'},
+        }),
+      ),
 
     /** Forces any other state, such as an empty list. */
     stubResponse: (matcher: PathMatcher, json: unknown, status = 200) =>

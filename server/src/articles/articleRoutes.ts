@@ -1,3 +1,4 @@
-import type {Route} from '../http/defineRoute.js';
+import {getArticle} from './getArticle.js';
+import {listArticles} from './listArticles.js';
 
-export const articleRoutes: Route[] = [];
+export const articleRoutes = [listArticles, getArticle];

@@ -1,3 +1,3 @@
-import type {Route} from '../http/defineRoute.js';
+import {getHome} from './getHome.js';
 
-export const discoveryRoutes: Route[] = [];
+export const discoveryRoutes = [getHome];

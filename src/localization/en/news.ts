@@ -1,1 +1,4 @@
-export const news = {} as const;
+export const news = {
+  kinds: {news: 'News', review: 'Review', launch: 'Launch'},
+  byline: '{{time}} · {{minutes}} min read',
+} as const;

@@ -47,7 +47,8 @@ export type RootParamList = {
   MyListings: undefined;
   EditListing: {listingId: string};
   Inbox: {listingId?: string} | undefined;
-  Enquiry: {enquiryId: string};
+  /** With a listing or dealer, it opens the user's enquiry on it or starts one. */
+  Enquiry: {enquiryId: string} | {listingId: string} | {dealerId: string};
   Emi: {price?: number; vehicleName?: string} | undefined;
   Compare: undefined;
   ModelReviews: {modelId: string};

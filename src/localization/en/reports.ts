@@ -1,1 +1,21 @@
-export const reports = {} as const;
+export const reports = {
+  report: 'Report',
+  title: {
+    listing: 'Report this listing',
+    review: 'Report this review',
+    message: 'Report this message',
+  },
+  explanation:
+    "Choose what is wrong. Our team will check it, and won't say who reported it.",
+  reason: {
+    fraud: 'Fraud or a scam',
+    incorrect: 'Wrong or misleading',
+    offensive: 'Abusive or offensive',
+    spam: 'Spam or advertising',
+    other: 'Something else',
+  },
+  comment: 'Details (optional)',
+  send: 'Send report',
+  sent: 'Thank you. Our team will check this.',
+  offline: 'Connect to the internet to send a report.',
+} as const;

@@ -1,4 +1,89 @@
 import type {listings as english} from '../en/listings';
 import type {Translation} from '../Translation';
 
-export const listings: Translation<typeof english> = {};
+export const listings: Translation<typeof english> = {
+  photoCount_one: '{{count}} फ़ोटो',
+  photoCount_other: '{{count}} फ़ोटो',
+  sorts: {
+    newest: 'सबसे नए',
+    priceAsc: 'सबसे कम क़ीमत',
+    priceDesc: 'सबसे ज़्यादा क़ीमत',
+    kmAsc: 'सबसे कम चली',
+  },
+  filters: {
+    allCities: 'पूरा भारत',
+    price: 'क़ीमत',
+    priceMin: 'कम से कम',
+    priceMax: 'ज़्यादा से ज़्यादा',
+    year: 'साल',
+    yearMin: 'किस साल से',
+    yearMax: 'किस साल तक',
+    yearOrNewer: '{{year}} या नई',
+    yearOrOlder: '{{year}} या पुरानी',
+    kmDriven: 'कितनी चली',
+    kmUnder: '{{distance}} तक',
+    model: 'मॉडल',
+    modelsErrorTitle: 'मॉडल लोड नहीं हो पाए',
+    transmission: 'गियरबॉक्स',
+    unlimited: 'कोई भी',
+    outOfRange: '{{minimum}} से {{maximum}} के बीच लिखें',
+    reversedRange: 'कम से कम {{minimum}} लिखें',
+  },
+  newListings: 'नए विज्ञापन',
+  empty: {
+    inCity: '{{city}} में अभी ऐसी कोई गाड़ी नहीं है। दूसरे शहरों में मिल सकती है।',
+    searchAllCities: 'पूरे भारत में खोजें',
+    title: {car: 'अभी कोई पुरानी कार नहीं', bike: 'अभी कोई पुरानी बाइक नहीं'},
+    message: 'पहला विज्ञापन आप डालें। बस दो स्टेप लगते हैं।',
+    sell: 'अपनी गाड़ी बेचें',
+  },
+  detail: {
+    errorTitle: 'विज्ञापन लोड नहीं हो पाया',
+    removedTitle: 'यह विज्ञापन उपलब्ध नहीं है',
+    removedMessage: 'विक्रेता ने इसे हटा दिया है या इसमें बदलाव हो रहा है।',
+    browse: 'पुरानी गाड़ियाँ देखें',
+    share: 'शेयर करें',
+    shareMessage: 'Pahiya पर {{title}}, {{city}} में {{price}} की',
+    shareFailed: 'विज्ञापन शेयर नहीं हो पाया',
+    posted: 'डाला गया: {{day}}',
+    km: 'किमी',
+    fuel: 'ईंधन',
+    gearbox: 'गियरबॉक्स',
+    owner: 'मालिक',
+    description: 'विक्रेता की ओर से',
+    unnamedSeller: 'विक्रेता',
+    phoneVerified: 'फ़ोन वेरिफ़ाइड',
+    memberSince: '{{month}} से Pahiya पर',
+    emi: 'EMI निकालें',
+    model: 'स्पेसिफ़िकेशन और रिव्यू',
+    safetyTitle: 'सावधानी से ख़रीदें',
+    safetyMessage:
+      'पैसे देने से पहले गाड़ी और उसकी RC देखें। एडवांस न भेजें, QR कोड स्कैन न करें और OTP न बताएँ।',
+    seeSimilar: 'ऐसी और गाड़ियाँ देखें',
+    edit: 'बदलें',
+    manage: 'मेरे विज्ञापन',
+  },
+  buyerNotice: {
+    sold: {title: 'बिक गई', message: 'इस गाड़ी को ख़रीदार मिल गया है।'},
+    expired: {
+      title: 'विज्ञापन की अवधि ख़त्म',
+      message: 'विक्रेता ने इसे रिन्यू नहीं किया है।',
+    },
+  },
+  ownerNotice: {
+    live: {
+      title: 'आपका विज्ञापन लाइव है',
+      message: 'ख़रीदार इसे {{date}} तक देख सकते हैं।',
+    },
+    pending: {
+      title: 'जाँच जारी है',
+      message: 'ख़रीदार इसे अभी नहीं देख सकते। जाँच के बाद हम SMS भेजेंगे।',
+    },
+    rejected: {title: 'मंज़ूर नहीं हुआ', message: '{{reason}}'},
+    sold: {title: 'बिक गई', message: 'आपने इस गाड़ी को बिका हुआ बताया है।'},
+    expired: {
+      title: 'आपके विज्ञापन की अवधि ख़त्म हो गई',
+      message: 'ख़रीदारों तक फिर पहुँचने के लिए ‘मेरे विज्ञापन’ में रिन्यू करें।',
+    },
+  },
+};

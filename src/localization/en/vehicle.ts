@@ -9,7 +9,7 @@ export const vehicle = {
     hybrid: 'Hybrid',
   },
   transmission: {manual: 'Manual', automatic: 'Automatic'},
-  ownerOrdinal: {1: '1st', 2: '2nd', 3: '3rd', 4: '4th', 5: '5th'},
+  ownerOrdinal: {'1': '1st', '2': '2nd', '3': '3rd', '4': '4th', '5': '5th'},
   owner: '{{ordinal}} owner',
   bodyType: {
     hatchback: 'Hatchback',

@@ -12,7 +12,13 @@ export const vehicle: Translation<typeof english> = {
     hybrid: 'हाइब्रिड',
   },
   transmission: {manual: 'मैनुअल', automatic: 'ऑटोमैटिक'},
-  ownerOrdinal: {1: 'पहला', 2: 'दूसरा', 3: 'तीसरा', 4: 'चौथा', 5: 'पाँचवाँ'},
+  ownerOrdinal: {
+    '1': 'पहला',
+    '2': 'दूसरा',
+    '3': 'तीसरा',
+    '4': 'चौथा',
+    '5': 'पाँचवाँ',
+  },
   owner: '{{ordinal}} मालिक',
   bodyType: {
     hatchback: 'हैचबैक',

@@ -1,7 +1,6 @@
 import {
   BottomSheetModal,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
@@ -10,12 +9,13 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
-import {colors} from '../theme/colors';
-import {radii, sizes, spacing} from '../theme/metrics';
+import {sizes, spacing} from '../theme/metrics';
+import {SheetBackground} from './SheetBackground';
+import {SheetHandle} from './SheetHandle';
 import {SheetBackdrop} from './SheetBackdrop';
 
 interface SheetModalProps {
@@ -105,32 +105,3 @@ function SheetContainer({children}: PropsWithChildren) {
     </View>
   );
 }
-
-// The library's own background and handle carry untranslated accessibility labels.
-function SheetBackground({style}: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.background]} />;
-}
-
-function SheetHandle() {
-  return <View style={styles.handle} />;
-}
-
-const styles = StyleSheet.create({
-  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surfaceSheet,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.textSecondary,
-    opacity: 0.5,
-  },
-});

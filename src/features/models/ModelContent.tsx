@@ -1,0 +1,148 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Schemas} from '../../api/apiTypes';
+import {BottomActionBar} from '../../components/BottomActionBar';
+import {Disclaimer} from '../../components/Disclaimer';
+import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
+import {TopTabs} from '../../components/TopTabs';
+import type {QueryState} from '../../hooks/QueryState';
+import {useContainerWidth} from '../../hooks/useContainerWidth';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
+import {PHOTO_ASPECT_RATIO, sizes, spacing} from '../../theme/metrics';
+import {ModelHeader} from './ModelHeader';
+import {ModelHero} from './ModelHero';
+import {ModelOverview} from './ModelOverview';
+import {ModelPrimaryActions} from './ModelPrimaryActions';
+import {ModelSpecs} from './ModelSpecs';
+import {RelatedVehicles} from './RelatedVehicles';
+import {useSectionScroll} from './useSectionScroll';
+import {VariantList} from './VariantList';
+
+/** From this width the photos and the summary sit side by side. */
+const WIDE_LAYOUT_MIN_WIDTH = 720;
+
+type Section = 'overview' | 'variants' | 'specs' | 'reviews';
+
+interface ModelContentProps {
+  model: Schemas['ModelDetail'];
+  query: QueryState<unknown>;
+  onBack?: () => void;
+}
+
+export function ModelContent({model, query, onBack}: ModelContentProps) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(query.refetch);
+  const {width, onLayout} = useContainerWidth();
+  const [chosenVariantId, setChosenVariantId] = useState<string>();
+
+  const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
+  const topInset = onBack ? insets.top : 0;
+  const variant =
+    model.variants.find(({id}) => id === chosenVariantId) ?? model.variants[0];
+  const sections = getSections(model);
+  const scroll = useSectionScroll(
+    sections,
+    topInset + sizes.header + sizes.touchTarget,
+    width / PHOTO_ASPECT_RATIO / (isWide ? 2 : 1) - sizes.header,
+  );
+  const tabs = sections.length > 1 && (
+    <TopTabs
+      options={sections.map(value => ({
+        value,
+        label: t(`model.sections.${value}`),
+      }))}
+      value={scroll.activeSection}
+      onChange={scroll.scrollToSection}
+    />
+  );
+  const primaryActions = model.status === 'launched' && variant && (
+    <ModelPrimaryActions model={model} variant={variant} isStacked={isWide} />
+  );
+
+  return (
+    <View onLayout={onLayout} style={styles.container}>
+      {width > 0 && (
+        <ScrollView
+          ref={scroll.scrollViewRef}
+          onScroll={scroll.onScroll}
+          scrollEventThrottle={50}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}>
+          <ModelHero
+            model={model}
+            variant={variant}
+            isWide={isWide}
+            width={width}
+            topInset={topInset}
+            banner={onBack && <QueryOfflineBanner query={query} />}
+            primaryActions={isWide && primaryActions}
+            onReviewsPress={() => scroll.scrollToSection('reviews')}
+          />
+          {isWide && <View style={styles.section}>{tabs}</View>}
+          <View
+            onLayout={scroll.trackSection('overview')}
+            style={styles.section}>
+            <ModelOverview model={model} isWide={isWide} />
+            <Disclaimer />
+          </View>
+          {variant && (
+            <>
+              <View
+                onLayout={scroll.trackSection('variants')}
+                style={styles.section}>
+                <VariantList
+                  model={model}
+                  onVariantPress={variantId => {
+                    setChosenVariantId(variantId);
+                    scroll.scrollToSection('specs');
+                  }}
+                />
+              </View>
+              <View
+                onLayout={scroll.trackSection('specs')}
+                style={styles.section}>
+                <ModelSpecs
+                  variants={model.variants}
+                  variant={variant}
+                  onVariantChange={setChosenVariantId}
+                />
+              </View>
+            </>
+          )}
+          <RelatedVehicles model={model} />
+        </ScrollView>
+      )}
+      <ModelHeader
+        model={model}
+        onBack={onBack}
+        topInset={topInset}
+        isSolid={scroll.isHeaderVisible}
+        tabs={tabs}
+      />
+      {!isWide && primaryActions && (
+        <BottomActionBar>{primaryActions}</BottomActionBar>
+      )}
+    </View>
+  );
+}
+
+function getSections(model: Schemas['ModelDetail']): [Section, ...Section[]] {
+  const variantSections: Section[] =
+    model.variants.length > 0 ? ['variants', 'specs'] : [];
+  const reviewSections: Section[] =
+    model.status === 'upcoming' ? [] : ['reviews'];
+  return ['overview', ...variantSections, ...reviewSections];
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  content: {paddingBottom: 2 * spacing.gutter},
+  section: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+});

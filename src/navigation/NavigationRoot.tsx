@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {ToastHost} from '../components/ToastHost';
+import {SignInProvider} from '../features/signIn/SignInProvider';
+import {SignInSheet} from '../features/signIn/SignInSheet';
 import {useConnectivityMonitor} from '../hooks/useConnectivityMonitor';
 import {useServices} from '../hooks/useServices';
 import {colors} from '../theme/colors';
@@ -24,9 +26,12 @@ export function NavigationRoot() {
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
-      <BottomSheetModalProvider>
-        <RootStack />
-      </BottomSheetModalProvider>
+      <SignInProvider>
+        <BottomSheetModalProvider>
+          <RootStack />
+          <SignInSheet />
+        </BottomSheetModalProvider>
+      </SignInProvider>
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {and, eq, gt, or} from 'drizzle-orm';
+import {and, eq, gt, or, type SQL} from 'drizzle-orm';
 import {addDays} from '../calendar.js';
 import type {AppContext} from '../context.js';
 import {createKeyedHash} from '../createKeyedHash.js';
@@ -43,7 +43,6 @@ export async function rotateSessionTokens(
   refreshToken: string,
 ): Promise<Tokens> {
   const now = context.clock.now();
-  const tokenHash = hashRefreshToken(context, refreshToken);
   const nextToken = createKeyedHash(
     context,
     'next-refresh-token',
@@ -53,15 +52,12 @@ export async function rotateSessionTokens(
     .update(sessions)
     .set({
       refreshTokenHash: hashRefreshToken(context, nextToken),
-      previousRefreshTokenHash: tokenHash,
+      previousRefreshTokenHash: hashRefreshToken(context, refreshToken),
       expiresAt: addDays(now, SESSION_LIFETIME_DAYS),
     })
     .where(
       and(
-        or(
-          eq(sessions.refreshTokenHash, tokenHash),
-          eq(sessions.previousRefreshTokenHash, tokenHash),
-        ),
+        matchRefreshToken(context, refreshToken),
         gt(sessions.expiresAt, now),
       ),
     )
@@ -76,6 +72,17 @@ export async function rotateSessionTokens(
     accessToken: await createAccessToken(context, session.id),
     refreshToken: nextToken,
   };
+}
+
+export function matchRefreshToken(
+  context: AppContext,
+  refreshToken: string,
+): SQL | undefined {
+  const tokenHash = hashRefreshToken(context, refreshToken);
+  return or(
+    eq(sessions.refreshTokenHash, tokenHash),
+    eq(sessions.previousRefreshTokenHash, tokenHash),
+  );
 }
 
 function hashRefreshToken(context: AppContext, refreshToken: string): string {

@@ -89,6 +89,18 @@ test('ends both tokens on logout', async () => {
   await refreshTokens(user.refreshToken).expect(401);
 });
 
+test('logs out with only the refresh token', async () => {
+  const {client, refreshToken} = await createSignedInUser(server);
+
+  await server.guest.post('/auth/logout').send({refreshToken}).expect(204);
+
+  await client.get('/me').expect(401);
+});
+
+test('refuses a logout without any token', async () => {
+  await server.guest.post('/auth/logout').expect(401);
+});
+
 test("keeps the user's other device signed in on logout", async () => {
   const user = await createSignedInUser(server);
   const otherDevice = await signInUser(server, user);

@@ -20,7 +20,9 @@ export function OtpCodeField({value, isInvalid, onChange}: OtpCodeFieldProps) {
   const {t} = useTranslation();
 
   function handleChangeText(text: string): void {
-    onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, OTP_CODE_LENGTH));
+    onChange(
+      normalizeDigits(text).replace(/\D/g, '').slice(0, OTP_CODE_LENGTH),
+    );
   }
 
   return (

@@ -4,7 +4,7 @@ export const account = {
     title: 'Sign in to Pahiya',
     intro: 'We will text you a 6-digit code. No password needed.',
     sessionExpired: 'Your session has ended. Sign in again to carry on.',
-    phoneLabel: 'Mobile number',
+    phoneLabel: 'Your mobile number',
     phoneInvalid: 'Enter a 10-digit Indian mobile number',
     sendCode: 'Send code',
     numberUse:
@@ -81,6 +81,7 @@ export const account = {
     terms: 'Terms',
     privacy: 'Privacy',
     termsAndPrivacy: 'Terms and Privacy',
+    errorTitle: "Couldn't load this page",
     grievanceContact: 'Complaints and grievances',
   },
   helpline: {
@@ -89,12 +90,6 @@ export const account = {
     message: 'Message us',
     messageCaption: 'WhatsApp',
     prefilledMessage: 'Hello Pahiya, I need help with buying or selling.',
-  },
-  contact: {
-    noDialler: 'This device cannot make calls',
     noWhatsApp: 'WhatsApp is not installed',
-    copyOffer: 'Copy {{phone}} to use it in another app or on another phone.',
-    copy: 'Copy number',
-    copied: 'Number copied',
   },
 } as const;

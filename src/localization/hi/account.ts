@@ -7,7 +7,7 @@ export const account: Translation<typeof english> = {
     title: 'पहिया में साइन इन करें',
     intro: 'हम SMS से 6 अंकों का कोड भेजेंगे। पासवर्ड की ज़रूरत नहीं।',
     sessionExpired: 'आपका सेशन खत्म हो गया है। आगे बढ़ने के लिए फिर से साइन इन करें।',
-    phoneLabel: 'मोबाइल नंबर',
+    phoneLabel: 'आपका मोबाइल नंबर',
     phoneInvalid: '10 अंकों का भारतीय मोबाइल नंबर डालें',
     sendCode: 'कोड भेजें',
     numberUse:
@@ -83,6 +83,7 @@ export const account: Translation<typeof english> = {
     terms: 'शर्तें',
     privacy: 'प्राइवेसी',
     termsAndPrivacy: 'शर्तें और प्राइवेसी',
+    errorTitle: 'यह पेज लोड नहीं हो सका',
     grievanceContact: 'शिकायत के लिए संपर्क',
   },
   helpline: {
@@ -91,12 +92,6 @@ export const account: Translation<typeof english> = {
     message: 'मैसेज करें',
     messageCaption: 'WhatsApp',
     prefilledMessage: 'नमस्ते पहिया, मुझे गाड़ी खरीदने या बेचने में मदद चाहिए।',
-  },
-  contact: {
-    noDialler: 'इस डिवाइस से कॉल नहीं हो सकती',
     noWhatsApp: 'WhatsApp इंस्टॉल नहीं है',
-    copyOffer: 'किसी दूसरे ऐप या फ़ोन में इस्तेमाल करने के लिए {{phone}} कॉपी करें।',
-    copy: 'नंबर कॉपी करें',
-    copied: 'नंबर कॉपी हो गया',
   },
 };

@@ -1,6 +1,6 @@
 import type {Schemas} from '../../src/api/apiTypes';
 
-export function createSession(
+export function buildSession(
   user: Partial<Schemas['User']> = {},
 ): Schemas['SignInResult'] {
   return {
@@ -19,7 +19,7 @@ export function createSession(
   };
 }
 
-export function createAppSettings(
+export function buildAppSettings(
   values: Partial<Schemas['AppSettings']> = {},
 ): Schemas['AppSettings'] {
   return {

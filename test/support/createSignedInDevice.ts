@@ -1,9 +1,9 @@
-import {createSession} from '../factories/accounts';
+import {buildSession} from '../factories/accounts';
 import {createFakeDevice} from '../fakes/createFakeDevice';
 
 /** A device on which an earlier run of the app stored this session. */
 export function createSignedInDevice(
-  {user, accessToken, refreshToken} = createSession(),
+  {user, accessToken, refreshToken} = buildSession(),
   device = createFakeDevice(),
 ) {
   device.secureStorage.secrets.set(

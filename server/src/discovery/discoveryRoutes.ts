@@ -1,3 +1,4 @@
 import {getHome} from './getHome.js';
+import {searchContent} from './searchContent.js';
 
-export const discoveryRoutes = [getHome];
+export const discoveryRoutes = [getHome, searchContent];

@@ -1,3 +1,3 @@
-import type {Route} from '../http/defineRoute.js';
+import {createFeedback} from './createFeedback.js';
 
-export const feedbackRoutes: Route[] = [];
+export const feedbackRoutes = [createFeedback];

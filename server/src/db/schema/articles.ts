@@ -1,5 +1,6 @@
 import {index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {createdAt, id, instant, version} from '../columns.js';
+import {toSearchVector} from '../textSearch.js';
 
 export const articleKind = pgEnum('article_kind', ['news', 'review', 'launch']);
 
@@ -25,5 +26,6 @@ export const articles = pgTable(
     index().on(table.publishedAt, table.id),
     index().on(table.kind, table.publishedAt, table.id),
     index().using('gin', table.modelIds),
+    index('articles_title_search').using('gin', toSearchVector(table.title)),
   ],
 );

@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {sql, type SQL, type SQLWrapper} from 'drizzle-orm';
 import {
   check,
   date,
@@ -13,6 +13,7 @@ import {
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
 import {createdAt, instant, version} from '../columns.js';
+import {toSearchVector} from '../textSearch.js';
 import {users} from './accounts.js';
 import {brands, models, variants} from './catalogue.js';
 import {cities} from './cities.js';
@@ -92,6 +93,9 @@ export const listings = pgTable(
   },
   table => [
     ...createBrowseIndexes(table),
+    index('listings_live_custom_name')
+      .using('gin', getCustomNameVector(table))
+      .where(sql`${IS_LIVE} AND custom_model_name IS NOT NULL`),
     index('listings_live_expiry').on(table.expiresAt).where(IS_LIVE),
     index().on(table.status, table.submittedAt, table.id),
     index().on(table.sellerId, table.createdAt),
@@ -123,6 +127,15 @@ export const listingViews = pgTable(
     primaryKey({columns: [table.listingId, table.viewedOn, table.viewerHash]}),
   ],
 );
+
+/** The brand and model names that a seller typed, for full-text search. */
+export function getCustomNameVector(
+  table: Record<'customBrandName' | 'customModelName', SQLWrapper>,
+): SQL {
+  return toSearchVector(
+    sql`coalesce(${table.customBrandName}, '') || ' ' || ${table.customModelName}`,
+  );
+}
 
 /**
  * Each index is ordered by its equality columns, a sort key and the id. The other

@@ -9,7 +9,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import {Keyboard, useWindowDimensions} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
@@ -105,3 +105,7 @@ function SheetContainer({children}: PropsWithChildren) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
+});

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {ToastHost} from '../components/ToastHost';
+import {LiveUpdatesProvider} from '../features/liveUpdates/LiveUpdatesProvider';
 import {SignInProvider} from '../features/signIn/SignInProvider';
 import {SignInSheet} from '../features/signIn/SignInSheet';
 import {useConnectivityMonitor} from '../hooks/useConnectivityMonitor';
@@ -28,7 +29,9 @@ export function NavigationRoot() {
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <SignInProvider>
         <BottomSheetModalProvider>
-          <RootStack />
+          <LiveUpdatesProvider>
+            <RootStack />
+          </LiveUpdatesProvider>
           <SignInSheet />
         </BottomSheetModalProvider>
       </SignInProvider>

@@ -6,6 +6,7 @@ import {compareSlice} from './compareSlice';
 import {connectivitySlice} from './connectivitySlice';
 import {createRetryingStorage} from './createRetryingStorage';
 import {librarySlice} from './librarySlice';
+import {messageDraftsSlice} from './messageDraftsSlice';
 import {preferencesSlice} from './preferencesSlice';
 import {responseCacheSlice} from './responseCacheSlice';
 import {sellDraftSlice} from './sellDraftSlice';
@@ -43,6 +44,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage) {
     connectivity: connectivitySlice.reducer,
     compare: persistSlice(compareSlice),
     library: persistSlice(librarySlice),
+    messageDrafts: persistSlice(messageDraftsSlice),
     preferences: persistSlice(preferencesSlice),
     responseCache: persistSlice(responseCacheSlice, CACHE_WRITE_INTERVAL_MS),
     sellDraft: persistSlice(sellDraftSlice),

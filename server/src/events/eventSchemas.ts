@@ -1,10 +1,12 @@
 import {z} from 'zod';
 import {idSchema} from '../http/fieldSchemas.js';
 
+const recordTypeSchema = z.enum(['listing', 'enquiry', 'booking', 'article']);
+
 export const liveEventSchema = z
   .union([
     z.object({
-      type: z.enum(['listing', 'enquiry', 'booking', 'article']),
+      type: recordTypeSchema,
       id: idSchema,
     }),
     z
@@ -15,7 +17,7 @@ export const liveEventSchema = z
 
 /** The payload that the `notify_change` SQL function publishes. */
 export const changeSchema = z.object({
-  type: z.enum(['listing', 'enquiry', 'booking', 'article']),
+  type: recordTypeSchema,
   id: idSchema,
   userIds: z.array(idSchema),
   /** A public listing reaches the streams that name it; a public article, all streams. */

@@ -8,6 +8,7 @@ import {getClientAddress} from '../http/clientIdentity.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {createListParameter, idSchema} from '../http/fieldSchemas.js';
 import {getEventHub} from './eventHub.js';
+import {liveEventSchema} from './eventSchemas.js';
 import type {Subscriber} from './SubscriberRegistry.js';
 
 /** For each process. High, because mobile carriers share addresses. */
@@ -28,6 +29,7 @@ export const streamEvents = defineRoute({
   access: 'optional',
   query: z.object({listingIds: createListParameter(idSchema, 100).optional()}),
   responseContentType: 'text/event-stream',
+  eventSchema: liveEventSchema,
   async handler({context, user, query, request, response}) {
     const {started, registry, signal} = getEventHub(context);
     await started;

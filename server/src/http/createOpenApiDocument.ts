@@ -57,7 +57,9 @@ function describeSuccess(route: Route): Record<number, ResponseConfig> {
   }
   if (route.responseContentType) {
     const content = {
-      [route.responseContentType]: {schema: {type: 'string' as const}},
+      [route.responseContentType]: {
+        schema: route.eventSchema ?? {type: 'string' as const},
+      },
     };
     return {200: {description: 'Success', content}};
   }

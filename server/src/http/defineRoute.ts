@@ -39,6 +39,8 @@ export interface Route<
   status?: 201;
   /** Set by a route whose handler writes a non-JSON response itself. */
   responseContentType?: string;
+  /** Documents the `data` of each event in a `text/event-stream` response. */
+  eventSchema?: z.ZodType;
   handler(input: {
     context: AppContext;
     user: UserByAccess[RouteAccess];

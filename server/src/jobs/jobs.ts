@@ -2,7 +2,6 @@ import {accountJobs} from '../accounts/accountJobs.js';
 import {bookingJobs} from '../bookings/bookingJobs.js';
 import {countModelViewersJob} from '../catalogue/countModelViewersJob.js';
 import {enquiryJobs} from '../enquiries/enquiryJobs.js';
-import {eventJobs} from '../events/eventJobs.js';
 import {rateLimitJobs} from '../http/rateLimitJobs.js';
 import {listingJobs} from '../listings/listingJobs.js';
 import {priceEstimateJobs} from '../priceEstimates/priceEstimateJobs.js';
@@ -13,7 +12,6 @@ export const jobs: Job[] = [
   ...accountJobs,
   ...bookingJobs,
   ...enquiryJobs,
-  ...eventJobs,
   ...listingJobs,
   ...priceEstimateJobs,
   ...uploadJobs,

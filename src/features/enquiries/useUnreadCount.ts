@@ -1,10 +1,10 @@
 import {enquiriesApi} from '../../api/enquiriesApi';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useAppSelector} from '../../store/storeHooks';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 
 /** The number of enquiries with an unread message; 0 for a guest. */
 export function useUnreadCount(): number {
-  const isGuest = useAppSelector(state => state.session.user === null);
+  const isGuest = useCurrentUser() === null;
   const {data} = useCachedQuery(
     enquiriesApi.endpoints.getUnreadCount,
     undefined,

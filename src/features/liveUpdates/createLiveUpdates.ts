@@ -1,5 +1,5 @@
+import type {Schemas} from '../../api/apiTypes';
 import type {AppServices} from '../../api/AppServices';
-import type {LiveEvent} from './LiveEvent';
 import {openLiveConnection, type LiveConnection} from './openLiveConnection';
 
 /** Scrolling changes the visible listings often, and each change costs a request. */
@@ -17,7 +17,7 @@ export interface LiveUpdates {
 
 export function createLiveUpdates(
   services: AppServices,
-  onEvent: (event: LiveEvent) => void,
+  onEvent: (event: Schemas['LiveEvent']) => void,
 ): LiveUpdates {
   const watchedIdLists = new Set<string[]>();
   let requestedIds: string[] = [];

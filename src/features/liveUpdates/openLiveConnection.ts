@@ -1,5 +1,5 @@
+import type {Schemas} from '../../api/apiTypes';
 import type {AppServices} from '../../api/AppServices';
-import type {LiveEvent} from './LiveEvent';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -14,7 +14,7 @@ export interface LiveConnection {
 export function openLiveConnection(
   {device, apiBaseUrl, httpClient, tokenStore}: AppServices,
   getListingIds: () => string[],
-  onEvent: (event: LiveEvent) => void,
+  onEvent: (event: Schemas['LiveEvent']) => void,
 ): LiveConnection {
   /** The oldest first. There are several only while one replaces another. */
   const streamClosers: Array<() => void> = [];

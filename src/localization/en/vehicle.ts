@@ -11,6 +11,13 @@ export const vehicle = {
   transmission: {manual: 'Manual', automatic: 'Automatic'},
   ownerOrdinal: {'1': '1st', '2': '2nd', '3': '3rd', '4': '4th', '5': '5th'},
   owner: '{{ordinal}} owner',
+  listingStatus: {
+    pending: 'Pending',
+    live: 'Live',
+    sold: 'Sold',
+    rejected: 'Rejected',
+    expired: 'Expired',
+  },
   bodyType: {
     hatchback: 'Hatchback',
     sedan: 'Sedan',

@@ -20,6 +20,13 @@ export const vehicle: Translation<typeof english> = {
     '5': 'पाँचवाँ',
   },
   owner: '{{ordinal}} मालिक',
+  listingStatus: {
+    pending: 'जाँच में',
+    live: 'लाइव',
+    sold: 'बिक गई',
+    rejected: 'नामंज़ूर',
+    expired: 'अवधि खत्म',
+  },
   bodyType: {
     hatchback: 'हैचबैक',
     sedan: 'सेडान',

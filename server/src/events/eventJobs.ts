@@ -1,3 +1,0 @@
-import type {Job} from '../jobs/defineJob.js';
-
-export const eventJobs: Job[] = [];

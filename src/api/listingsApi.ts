@@ -1,7 +1,12 @@
 import type {ListFilters, Page, Schemas} from './apiTypes';
 import {baseApi, cursorPaging} from './baseApi';
 
-export type ListingFilters = ListFilters<'listListings'>;
+type QueryFilters = ListFilters<'listListings'>;
+
+/** The OpenAPI file marks a numeric parameter that accepts 0 as nullable. */
+export type ListingFilters = {
+  [Name in keyof QueryFilters]: Exclude<QueryFilters[Name], null>;
+};
 
 /** Invalidate it when any listing becomes live or stops being live. */
 export const LISTING_LIST_TAG = {type: 'Listing', id: 'LIST'} as const;

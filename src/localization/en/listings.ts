@@ -36,6 +36,7 @@ export const listings = {
     sell: 'Sell your vehicle',
   },
   detail: {
+    title: 'Listing',
     errorTitle: "Couldn't load this listing",
     removedTitle: 'This listing is not available',
     removedMessage: 'The seller has removed it or is updating it.',
@@ -43,7 +44,8 @@ export const listings = {
     share: 'Share',
     shareMessage: '{{title}} for {{price}} in {{city}}, on Pahiya',
     shareFailed: "Couldn't share this listing",
-    posted: 'Posted: {{day}}',
+    contactSeller: 'Contact seller',
+    contactOffline: 'Connect to the internet to contact the seller.',
     km: 'km',
     fuel: 'Fuel',
     gearbox: 'Gearbox',
@@ -53,7 +55,7 @@ export const listings = {
     phoneVerified: 'Phone verified',
     memberSince: 'On Pahiya since {{month}}',
     emi: 'Work out the EMI',
-    model: 'Specs and reviews',
+    model: '{{name}} specs and reviews',
     safetyTitle: 'Buy safely',
     safetyMessage:
       'See the vehicle and its RC before you pay. Never send an advance, scan a QR code or share an OTP.',

@@ -38,6 +38,7 @@ export const listings: Translation<typeof english> = {
     sell: 'अपनी गाड़ी बेचें',
   },
   detail: {
+    title: 'विज्ञापन',
     errorTitle: 'विज्ञापन लोड नहीं हो पाया',
     removedTitle: 'यह विज्ञापन उपलब्ध नहीं है',
     removedMessage: 'विक्रेता ने इसे हटा दिया है या इसमें बदलाव हो रहा है।',
@@ -45,7 +46,8 @@ export const listings: Translation<typeof english> = {
     share: 'शेयर करें',
     shareMessage: 'Pahiya पर {{title}}, {{city}} में {{price}} की',
     shareFailed: 'विज्ञापन शेयर नहीं हो पाया',
-    posted: 'डाला गया: {{day}}',
+    contactSeller: 'विक्रेता से बात करें',
+    contactOffline: 'विक्रेता से बात करने के लिए इंटरनेट से जुड़ें।',
     km: 'किमी',
     fuel: 'ईंधन',
     gearbox: 'गियरबॉक्स',
@@ -55,7 +57,7 @@ export const listings: Translation<typeof english> = {
     phoneVerified: 'फ़ोन वेरिफ़ाइड',
     memberSince: '{{month}} से Pahiya पर',
     emi: 'EMI निकालें',
-    model: 'स्पेसिफ़िकेशन और रिव्यू',
+    model: '{{name}} के स्पेसिफ़िकेशन और रिव्यू',
     safetyTitle: 'सावधानी से ख़रीदें',
     safetyMessage:
       'पैसे देने से पहले गाड़ी और उसकी RC देखें। एडवांस न भेजें, QR कोड स्कैन न करें और OTP न बताएँ।',

@@ -5,6 +5,7 @@ import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TabHeader} from '../../components/TabHeader';
+import {UsedListingBrowser} from '../../features/listings/UsedListingBrowser';
 import type {
   ResearchSegment,
   TabScreenProps,
@@ -57,12 +58,20 @@ export function ResearchScreen({
 
   return (
     <Screen excludedEdges={['bottom']}>
-      <NewModelBrowser
-        key={segment}
-        header={header}
-        vehicleType={vehicleType}
-        preset={route.params}
-      />
+      {segment === 'usedCars' || segment === 'usedBikes' ? (
+        <UsedListingBrowser
+          key={segment}
+          header={header}
+          vehicleType={vehicleType}
+        />
+      ) : (
+        <NewModelBrowser
+          key={segment}
+          header={header}
+          vehicleType={vehicleType}
+          preset={route.params}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {listingsApi} from '../../../api/listingsApi';
+import {QueryContent} from '../../../components/QueryContent';
+import {QueryOfflineBanner} from '../../../components/QueryOfflineBanner';
+import {ScreenHeader} from '../../../components/ScreenHeader';
+import {POLLING_INTERVAL_MS} from '../../../hooks/QueryState';
+import {useCachedQuery} from '../../../hooks/useCachedQuery';
+import {useIsTwoPane} from '../../../hooks/useIsTwoPane';
+import {useWatchedListings} from '../../liveUpdates/useWatchedListings';
+import {ModelSkeleton} from '../../models/ModelSkeleton';
+import {PhoneListingLayout} from './PhoneListingLayout';
+import {TabletListingLayout} from './TabletListingLayout';
+
+interface ListingDetailProps {
+  listingId: string;
+  /** Omit it in a detail pane. With it, this view applies the top inset itself. */
+  onBack?: () => void;
+}
+
+export function ListingDetail({listingId, onBack}: ListingDetailProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isTablet = useIsTwoPane();
+  const query = useCachedQuery(listingsApi.endpoints.getListing, listingId, {
+    pollingIntervalMs: POLLING_INTERVAL_MS,
+  });
+  useWatchedListings([listingId]);
+
+  if (query.data && onBack && !isTablet) {
+    return (
+      <PhoneListingLayout listing={query.data} query={query} onBack={onBack} />
+    );
+  }
+  return (
+    <SafeAreaView edges={onBack ? ['top'] : []} style={styles.container}>
+      {onBack && (
+        <>
+          <ScreenHeader title={t('listings.detail.title')} onBack={onBack} />
+          <QueryOfflineBanner query={query} />
+        </>
+      )}
+      <QueryContent
+        query={query}
+        skeleton={<ModelSkeleton />}
+        errorTitle={t('listings.detail.errorTitle')}
+        notFoundState={{
+          icon: 'visibility-off',
+          title: t('listings.detail.removedTitle'),
+          message: t('listings.detail.removedMessage'),
+          action: onBack && {
+            label: t('listings.detail.browse'),
+            onPress: () =>
+              navigation.navigate(
+                'Tabs',
+                {screen: 'Research', params: {segment: 'usedCars'}},
+                {pop: true},
+              ),
+          },
+        }}>
+        {listing => <TabletListingLayout listing={listing} />}
+      </QueryContent>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({container: {flex: 1}});

@@ -1,0 +1,5 @@
+import type {Schemas} from '../../../api/apiTypes';
+
+export interface ListingProps {
+  listing: Schemas['ListingDetail'];
+}

@@ -1,0 +1,59 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useContainerWidth} from '../../../hooks/useContainerWidth';
+import {radii, spacing} from '../../../theme/metrics';
+import {ListingActions} from './ListingActions';
+import {ListingHeadline} from './ListingHeadline';
+import {ListingInformation} from './ListingInformation';
+import {ListingPhotos} from './ListingPhotos';
+import type {ListingProps} from './ListingProps';
+import {ShareListingButton} from './ShareListingButton';
+
+const TWO_COLUMN_MIN_WIDTH = 720;
+
+/** The actions scroll with the content, since the tab bar's Sell button overlaps a pane. */
+export function TabletListingLayout({listing}: ListingProps) {
+  const {width, onLayout} = useContainerWidth();
+  const isTwoColumn = width >= TWO_COLUMN_MIN_WIDTH;
+
+  return (
+    <ScrollView onLayout={onLayout} contentContainerStyle={styles.content}>
+      <View style={isTwoColumn ? styles.columns : styles.stack}>
+        <View style={isTwoColumn && styles.photoColumn}>
+          <ListingPhotos listing={listing} style={styles.photos} />
+          <View style={styles.photoButtons}>
+            <ShareListingButton listing={listing} variant="overlay" />
+          </View>
+        </View>
+        <View style={[styles.stack, isTwoColumn && styles.headlineColumn]}>
+          <ListingHeadline listing={listing} />
+          <ListingActions listing={listing} />
+        </View>
+      </View>
+      <ListingInformation listing={listing} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    gap: spacing.gutter,
+    width: '100%',
+    maxWidth: 1000,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: 2 * spacing.gutter,
+  },
+  stack: {gap: spacing.md},
+  columns: {flexDirection: 'row', gap: spacing.gutter},
+  photoColumn: {flex: 1},
+  headlineColumn: {width: 340, justifyContent: 'space-between'},
+  photos: {borderRadius: radii.card},
+  photoButtons: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+});

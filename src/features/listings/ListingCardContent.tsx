@@ -8,8 +8,6 @@ import {MediaPhoto} from '../../components/MediaPhoto';
 import {spacing} from '../../theme/metrics';
 import {useListingLabels} from './useListingLabels';
 
-const CARD_PHOTO_ASPECT_RATIO = 16 / 9;
-
 interface ListingCardContentProps {
   listing: Schemas['ListingSummary'];
 }
@@ -26,10 +24,7 @@ export function ListingCardContent({listing}: ListingCardContentProps) {
 
   return (
     <>
-      <MediaPhoto
-        path={listing.coverUrl}
-        size="hero"
-        aspectRatio={CARD_PHOTO_ASPECT_RATIO}>
+      <MediaPhoto path={listing.coverUrl} size="hero">
         <Badge
           tone="overlay"
           icon="photo-library"

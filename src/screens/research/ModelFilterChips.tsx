@@ -9,6 +9,7 @@ import {QueryContent} from '../../components/QueryContent';
 import {Skeleton} from '../../components/Skeleton';
 import {SortChip} from '../../components/SortChip';
 import {BODY_TYPES} from '../../domain/bodyTypes';
+import {FUELS} from '../../domain/fuels';
 import {PRICE_BANDS} from '../../domain/priceBands';
 import {usePriceBandLabel} from '../../features/models/usePriceBandLabel';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
@@ -22,10 +23,6 @@ const SORTS = [
   'launchDate',
 ] as const;
 const STATUSES = ['launched', 'upcoming', 'discontinued'] as const;
-const FUELS = {
-  car: ['petrol', 'diesel', 'cng', 'electric', 'hybrid'],
-  bike: ['petrol', 'electric', 'cng'],
-} as const;
 
 interface ModelFilterChipsProps {
   vehicleType: Schemas['VehicleType'];

@@ -17,6 +17,7 @@ async function renderBrowser(routes = {}) {
     ...routes,
   });
   const {device} = await renderApp({api, path});
+  await screen.findAllByText('2019 Maruti Swift');
   const expectLastQuery = (query: object) =>
     waitFor(() =>
       expect(api.getRequests('GET /listings').at(-1)?.query).toEqual({

@@ -16,7 +16,7 @@ import {ListingPhotos} from './ListingPhotos';
 import type {ListingProps} from './ListingProps';
 import {ShareListingButton} from './ShareListingButton';
 
-const HERO_ASPECT_RATIO = 4 / 3;
+const HERO_ASPECT_RATIO = 3 / 2;
 const SOLID_HEADER_MIN_OFFSET = 120;
 
 interface PhoneListingLayoutProps extends ListingProps {

@@ -10,7 +10,7 @@ export interface TokenStore {
   loadTokens(): Promise<SessionTokens | null>;
   /** Returns at once: null until the keychain has been read. */
   peekTokens(): SessionTokens | null;
-  /** `null` removes the tokens. */
+  /** `null` removes the tokens. If the keychain fails, the change lasts until the app closes. */
   saveTokens(tokens: SessionTokens | null): Promise<void>;
 }
 
@@ -40,9 +40,11 @@ export function createTokenStore(secureStorage: SecureStorage): TokenStore {
     peekTokens: () => currentTokens ?? null,
     async saveTokens(tokens) {
       currentTokens = tokens;
-      await (tokens
-        ? secureStorage.setSecret('sessionTokens', JSON.stringify(tokens))
-        : secureStorage.removeSecret('sessionTokens'));
+      await Promise.allSettled([
+        tokens
+          ? secureStorage.setSecret('sessionTokens', JSON.stringify(tokens))
+          : secureStorage.removeSecret('sessionTokens'),
+      ]);
     },
   };
 }

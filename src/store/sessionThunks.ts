@@ -10,8 +10,7 @@ export function signIn(verification: Schemas['OtpVerification']): AppThunk {
       {isPublic: true},
     );
     const {user, ...tokens} = response.data;
-    // The code is spent. If the keychain fails, the tokens still work until the app closes.
-    await Promise.allSettled([tokenStore.saveTokens(tokens)]);
+    await tokenStore.saveTokens(tokens);
     dispatch(signedIn(user));
   };
 }
@@ -21,7 +20,7 @@ export function signOut(): AppThunk {
   return async (dispatch, _getState, services) => {
     const {httpClient, tokenStore, flushStorage} = services;
     const tokens = await tokenStore.loadTokens().catch(() => null);
-    await Promise.allSettled([tokenStore.saveTokens(null)]);
+    await tokenStore.saveTokens(null);
     dispatch(signedOut());
     if (tokens) {
       const {refreshToken} = tokens;

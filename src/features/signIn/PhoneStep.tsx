@@ -36,14 +36,15 @@ export function PhoneStep({
   const [errorMessage, setErrorMessage] = useState<string>();
   const submission = usePendingAction(submitPhone);
 
-  async function submitPhone(): Promise<void> {
+  function submitPhone(): Promise<void> | void {
     const phone = parseMobileNumber(text);
-    setErrorMessage(phone ? undefined : t('account.signIn.phoneInvalid'));
-    if (phone) {
-      await onSubmit(phone).catch(error =>
-        setErrorMessage(getErrorMessage(error)),
-      );
+    if (!phone) {
+      return setErrorMessage(t('account.signIn.phoneInvalid'));
     }
+    setErrorMessage(undefined);
+    return onSubmit(phone).catch(error =>
+      setErrorMessage(getErrorMessage(error)),
+    );
   }
 
   function handleChangeText(nextText: string): void {

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {ToastHost} from '../components/ToastHost';
+import {LibraryProvider} from '../features/library/LibraryProvider';
 import {LiveUpdatesProvider} from '../features/liveUpdates/LiveUpdatesProvider';
 import {SignInProvider} from '../features/signIn/SignInProvider';
 import {SignInSheet} from '../features/signIn/SignInSheet';
@@ -30,7 +31,9 @@ export function NavigationRoot() {
       <SignInProvider>
         <BottomSheetModalProvider>
           <LiveUpdatesProvider>
-            <RootStack />
+            <LibraryProvider>
+              <RootStack />
+            </LibraryProvider>
           </LiveUpdatesProvider>
           <SignInSheet />
         </BottomSheetModalProvider>

@@ -1,4 +1,32 @@
 export const news = {
+  tabs: {news: 'News', review: 'Reviews', launch: 'Launches'},
   kinds: {news: 'News', review: 'Review', launch: 'Launch'},
   byline: '{{time}} · {{minutes}} min read',
+  articleTitle: 'Story',
+  relatedModels: 'In this story',
+  browse: 'Browse news',
+  share: 'Share story',
+  shareFailed: "Couldn't share this story. Please try again.",
+  linkFailed: "Couldn't open this link.",
+  listErrorTitle: "Couldn't load the stories",
+  articleErrorTitle: "Couldn't load this story",
+  displayFailed: 'The page could not be shown. Please try again.',
+  empty: {
+    title: 'No stories yet',
+    message: 'New stories will appear here as soon as they are published.',
+    action: 'Refresh',
+  },
+  notFound: {
+    title: 'Story not found',
+    message: 'It may have been removed, or the link may be wrong.',
+  },
+  save: {
+    add: 'Save for offline',
+    remove: 'Remove from Offline Library',
+    pending: 'Saving',
+    saved: 'Saved to your Offline Library',
+    removed: 'Removed from your Offline Library',
+    offline: 'Connect to the internet to save this story.',
+    failed: "Couldn't save. Check your connection and your phone's storage.",
+  },
 } as const;

@@ -1,3 +1,6 @@
+import {ArticleScreen} from '../../screens/news/ArticleScreen';
 import type {StackRoute} from '../routeTypes';
 
-export const newsRoutes: StackRoute[] = [];
+export const newsRoutes: StackRoute[] = [
+  {name: 'Article', getComponent: () => ArticleScreen, path: 'a/:articleId'},
+];

@@ -16,7 +16,7 @@ export const articlesApi = baseApi.injectEndpoints({
       }),
       // A live update refetches the list, which would discard the later pages.
       providesTags: result =>
-        (result?.pages.length ?? 0) <= 1 ? [{type: 'Article', id: 'LIST'}] : [],
+        (result?.pages.length ?? 0) <= 1 ? ['Article'] : [],
     }),
     getArticle: build.query<Schemas['ArticleDetail'], string>({
       query: id => ({

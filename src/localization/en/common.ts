@@ -1,6 +1,8 @@
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
   close: 'Close',
   retry: 'Retry',
   seeAll: 'See all',

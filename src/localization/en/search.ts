@@ -1,1 +1,14 @@
-export const search = {} as const;
+export const search = {
+  placeholder: 'Search cars, bikes and news',
+  recent: 'Recent',
+  clearRecent: 'Clear',
+  examples: 'Try searching for',
+  trending: 'Trending',
+  groups: {models: 'Models', listings: 'Used vehicles', articles: 'News'},
+  errorTitle: "Couldn't search",
+  noResults: {
+    title: 'No results',
+    message: 'Check the spelling, or tell us which vehicle is missing.',
+    feedbackText: 'I searched for "{{text}}" and found nothing. ',
+  },
+} as const;

@@ -4,6 +4,8 @@ import type {Translation} from '../Translation';
 export const common: Translation<typeof english> = {
   back: 'वापस',
   cancel: 'रद्द करें',
+  discard: 'छोड़ दें',
+  keepEditing: 'लिखना जारी रखें',
   close: 'बंद करें',
   retry: 'फिर कोशिश करें',
   seeAll: 'सभी देखें',

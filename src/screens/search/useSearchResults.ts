@@ -1,0 +1,43 @@
+import {useEffect, useState} from 'react';
+import type {Schemas} from '../../api/apiTypes';
+import {discoveryApi} from '../../api/discoveryApi';
+import {POLLING_INTERVAL_MS, type QueryState} from '../../hooks/QueryState';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useAppSelector} from '../../store/storeHooks';
+
+const MIN_SEARCH_LENGTH = 2;
+const DEBOUNCE_DELAY_MS = 300;
+
+interface SearchResultsState extends QueryState<Schemas['SearchResults']> {
+  /** The text that `data` answers. Undefined while too little has been typed. */
+  searchText: string | undefined;
+}
+
+/** Searches once typing pauses. */
+export function useSearchResults(typedText: string): SearchResultsState {
+  const cityId = useAppSelector(state => state.preferences.cityId);
+  const [debouncedText, setDebouncedText] = useState('');
+  const trimmedText = typedText.trim();
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setDebouncedText(trimmedText),
+      DEBOUNCE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [trimmedText]);
+
+  const isActive =
+    trimmedText.length >= MIN_SEARCH_LENGTH &&
+    debouncedText.length >= MIN_SEARCH_LENGTH;
+  const query = useCachedQuery(
+    discoveryApi.endpoints.searchContent,
+    {q: debouncedText, city: cityId ?? undefined},
+    {
+      skip: !isActive,
+      isPersisted: false,
+      pollingIntervalMs: POLLING_INTERVAL_MS,
+    },
+  );
+  return {...query, searchText: isActive ? debouncedText : undefined};
+}

@@ -9,7 +9,7 @@ const PAGE_SIZE = 50;
 export const dealersApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listDealers: build.infiniteQuery<
-      Schemas['DealerPage'],
+      Page<Schemas['Dealer']> & Partial<Schemas['DealerPage']>,
       DealerFilters,
       string | null
     >({

@@ -55,7 +55,9 @@ export type RootParamList = {
   MyReviews: undefined;
   Brochure: {modelId: string};
   OfflineLibrary: undefined;
-  Dealers: {vehicleType?: Schemas['VehicleType']; brandId?: string} | undefined;
+  Dealers:
+    | {vehicleType?: Schemas['VehicleType']; brandId?: string; modelId?: string}
+    | undefined;
   BookTestDrive:
     {modelId?: string; variantId?: string; dealerId?: string} | undefined;
   BookingConfirmation: {bookingId: string};

@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import type {ComponentType, PropsWithChildren} from 'react';
 import {App} from '../../src/App';
 import {createFakeDevice, type FakeDevice} from '../fakes/createFakeDevice';
 
@@ -8,6 +9,8 @@ interface RenderOptions {
   /** A path of the route table, such as `m/<id>`. Defaults to Home. */
   path?: string;
   device?: FakeDevice;
+  /** Supplies a context to the app, such as the fake map's. */
+  wrapper?: ComponentType<PropsWithChildren>;
 }
 
 /** Renders the whole app, opened at `path`, and waits until it has painted. */
@@ -15,12 +18,15 @@ export async function renderApp({
   api,
   path = '',
   device = createFakeDevice(),
+  wrapper,
 }: RenderOptions) {
   const appLinks = {
     ...device.appLinks,
     getInitialUrl: async () => `pahiya://${path}`,
   };
-  render(<App device={{...device, appLinks}} apiBaseUrl={api.url} />);
+  render(<App device={{...device, appLinks}} apiBaseUrl={api.url} />, {
+    wrapper,
+  });
   await screen.findAllByRole('button');
   return {device};
 }

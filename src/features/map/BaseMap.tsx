@@ -1,5 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Animated, {
+  Extrapolation,
+  interpolate,
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
@@ -16,6 +18,9 @@ interface BaseMapProps {
   clusters: readonly PinCluster[];
 }
 
+/** A drawing that a long zoom magnifies this much is unrecognisable, so it fades out. */
+const FADE_SCALES = [3, 12];
+
 /**
  * Android rasterises an Svg to a bitmap of its size, so the map is one Svg
  * little larger than the viewport, and gestures only transform that bitmap.
@@ -26,12 +31,10 @@ export function BaseMap({frame, liveCamera, clusters}: BaseMapProps) {
   const transformStyle = useAnimatedStyle(() => {
     const camera = liveCamera.get();
     const offset = getScreenOffset(camera, frameCamera);
+    const scale = frameCamera.resolution / camera.resolution;
     return {
-      transform: [
-        {translateX: offset.x},
-        {translateY: offset.y},
-        {scale: frameCamera.resolution / camera.resolution},
-      ],
+      opacity: interpolate(scale, FADE_SCALES, [1, 0], Extrapolation.CLAMP),
+      transform: [{translateX: offset.x}, {translateY: offset.y}, {scale}],
     };
   });
 

@@ -38,7 +38,9 @@ export function ModelShortcuts({model, variant}: ModelShortcutsProps) {
       <ShortcutButton
         icon="storefront"
         label={t('model.actions.dealers')}
-        onPress={() => navigation.navigate('Dealers', {vehicleType, brandId})}
+        onPress={() =>
+          navigation.navigate('Dealers', {vehicleType, brandId, modelId})
+        }
       />
     </View>
   );

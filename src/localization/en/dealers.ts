@@ -3,7 +3,8 @@ export const dealers = {
   locating: 'Finding your location…',
   loading: 'Finding dealers…',
   chooseCity: 'Choose a city',
-  chooseCityMessage: 'See verified showrooms near you or in any city.',
+  noAreaTitle: 'Where are you looking?',
+  noAreaMessage: 'See verified showrooms near you or in any city.',
   changeCity: '{{area}}, change city',
   locationProblem: {
     denied:

@@ -6,7 +6,8 @@ export const dealers: Translation<typeof english> = {
   locating: 'आपकी लोकेशन ढूँढ रहे हैं…',
   loading: 'डीलर ढूँढ रहे हैं…',
   chooseCity: 'शहर चुनें',
-  chooseCityMessage: 'अपने आस-पास या किसी भी शहर के वेरिफ़ाइड शोरूम देखें।',
+  noAreaTitle: 'डीलर कहाँ ढूँढें?',
+  noAreaMessage: 'अपने आस-पास या किसी भी शहर के वेरिफ़ाइड शोरूम देखें।',
   changeCity: '{{area}}, शहर बदलें',
   locationProblem: {
     denied:

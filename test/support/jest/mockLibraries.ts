@@ -6,4 +6,7 @@ jest.mock(
 
 // Renders a mounted sheet inline and without animation. The browser journeys
 // exercise the real sheet.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));

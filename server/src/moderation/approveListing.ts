@@ -7,14 +7,12 @@ import {
   assertListingStatus,
   createLivePeriod,
 } from '../listings/listingLifecycle.js';
+import {expectedVersionSchema} from '../staff/staffFieldSchemas.js';
 import {applyModerationAction} from './applyModerationAction.js';
 import {isUserSuspended} from './isUserSuspended.js';
 import {loadStaffListing} from './loadStaffListing.js';
 import {lockListingVersion} from './lockListingVersion.js';
-import {
-  expectedVersionSchema,
-  staffListingSchema,
-} from './moderationSchemas.js';
+import {staffListingSchema} from './moderationSchemas.js';
 
 export const approveListing = defineRoute({
   operationId: 'approveListing',

@@ -1,7 +1,7 @@
 import type {Transaction} from '../db/database.js';
-import {ApiError} from '../http/ApiError.js';
 import type {ListingRow} from '../listings/listingLifecycle.js';
 import {lockListing} from '../listings/lockListing.js';
+import {assertVersion} from '../staff/assertVersion.js';
 
 /** Throws a 409 if the content has changed since the moderator read it. */
 export async function lockListingVersion(
@@ -10,11 +10,6 @@ export async function lockListingVersion(
   expectedVersion: number,
 ): Promise<ListingRow> {
   const listing = await lockListing(tx, listingId);
-  if (listing.version !== expectedVersion) {
-    throw new ApiError(
-      'VERSION_CONFLICT',
-      `expectedVersion is ${expectedVersion}, but the listing is at version ${listing.version}`,
-    );
-  }
+  assertVersion(listing.version, expectedVersion);
   return listing;
 }

@@ -8,13 +8,11 @@ import {idParamsSchema, idSchema} from '../http/fieldSchemas.js';
 import {assertValidContent} from '../listings/assertValidContent.js';
 import {applyListingChanges} from '../listings/listingContent.js';
 import type {ListingRow} from '../listings/listingLifecycle.js';
+import {expectedVersionSchema} from '../staff/staffFieldSchemas.js';
 import {applyModerationAction} from './applyModerationAction.js';
 import {loadStaffListing} from './loadStaffListing.js';
 import {lockListingVersion} from './lockListingVersion.js';
-import {
-  expectedVersionSchema,
-  staffListingSchema,
-} from './moderationSchemas.js';
+import {staffListingSchema} from './moderationSchemas.js';
 
 export const mapListingModel = defineRoute({
   operationId: 'mapListingModel',

@@ -3,18 +3,11 @@ import {
   createTextSchema,
   idSchema,
   instantSchema,
-  MAX_INTEGER,
 } from '../http/fieldSchemas.js';
 import {
   listingDetailSchema,
   listingSummarySchema,
 } from '../listings/listingSchemas.js';
-
-export const expectedVersionSchema = z
-  .int()
-  .min(1)
-  .max(MAX_INTEGER)
-  .describe('The `version` that the moderator saw');
 
 export const rejectionReasonSchema = createTextSchema(1, 300).describe(
   'Shown to the seller',

@@ -3,6 +3,7 @@ import {runTransaction} from '../db/database.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {idParamsSchema} from '../http/fieldSchemas.js';
 import {assertListingStatus} from '../listings/listingLifecycle.js';
+import {expectedVersionSchema} from '../staff/staffFieldSchemas.js';
 import {
   applyModerationAction,
   createRejection,
@@ -10,7 +11,6 @@ import {
 import {loadStaffListing} from './loadStaffListing.js';
 import {lockListingVersion} from './lockListingVersion.js';
 import {
-  expectedVersionSchema,
   rejectionReasonSchema,
   staffListingSchema,
 } from './moderationSchemas.js';

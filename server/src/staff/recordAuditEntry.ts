@@ -2,6 +2,9 @@ import {isDeepStrictEqual} from 'node:util';
 import type {AppContext} from '../context.js';
 import type {Transaction} from '../db/database.js';
 import {auditEntries, type AuditChanges} from '../db/schema/auditEntries.js';
+import {maskPhoneNumbers} from './maskPhoneNumbers.js';
+
+const MAX_TEXT_LENGTH = 2_000;
 
 type FieldValues = Record<string, unknown>;
 
@@ -28,10 +31,31 @@ export async function recordAuditEntry(
   for (const [fieldName, to] of Object.entries(newValues)) {
     const from = previousValues[fieldName] ?? null;
     if (to !== undefined && !isDeepStrictEqual(from, to)) {
-      changes[fieldName] = {from, to};
+      changes[fieldName] = {from: redactValue(from), to: redactValue(to)};
     }
   }
   await tx
     .insert(auditEntries)
-    .values({...entry, changes, createdAt: context.clock.now()});
+    .values({
+      ...entry,
+      recordLabel: maskPhoneNumbers(entry.recordLabel),
+      changes,
+      createdAt: context.clock.now(),
+    });
+}
+
+/** Masks phone numbers and truncates long text, at any depth of `value`. */
+function redactValue(value: unknown): unknown {
+  return JSON.parse(JSON.stringify(value), (_key, member: unknown) =>
+    typeof member === 'string'
+      ? truncateText(maskPhoneNumbers(member))
+      : member,
+  );
+}
+
+function truncateText(text: string): string {
+  const characters = [...text];
+  return characters.length > MAX_TEXT_LENGTH
+    ? `${characters.slice(0, MAX_TEXT_LENGTH).join('')}…`
+    : text;
 }

@@ -24,7 +24,7 @@ const dailyUploadLimit = defineRateLimit({
   windowMs: DAY_MS,
 });
 
-const uploadedPhotoSchema = z
+export const uploadedPhotoSchema = z
   .object({url: z.string(), width: z.int(), height: z.int()})
   .meta({id: 'UploadedPhoto'});
 

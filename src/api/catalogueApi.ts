@@ -25,6 +25,19 @@ export const catalogueApi = baseApi.injectEndpoints({
         isPublic: true,
       }),
     }),
+    /** Takes up to 50 ids, of any status, and omits unknown ones. */
+    listModelsByIds: build.query<Schemas['ModelSummary'][], string[]>({
+      query: ids => ({
+        url: '/models',
+        params: {
+          ids,
+          limit: ids.length,
+          status: ['launched', 'upcoming', 'discontinued'],
+        },
+        isPublic: true,
+      }),
+      transformResponse: (page: Page<Schemas['ModelSummary']>) => page.items,
+    }),
     getModel: build.query<Schemas['ModelDetail'], string>({
       query: id => ({url: `/models/${encodeURIComponent(id)}`, isPublic: true}),
       providesTags: (_model, _error, id) => [{type: 'Model', id}],

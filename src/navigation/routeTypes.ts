@@ -52,6 +52,7 @@ export type RootParamList = {
   Emi: {price?: number; vehicleName?: string} | undefined;
   Compare: undefined;
   ModelReviews: {modelId: string};
+  WriteReview: {modelId: string};
   MyReviews: undefined;
   Brochure: {modelId: string};
   OfflineLibrary: undefined;

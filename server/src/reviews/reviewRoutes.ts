@@ -1,3 +1,13 @@
-import type {Route} from '../http/defineRoute.js';
+import {createReview} from './createReview.js';
+import {deleteReview} from './deleteReview.js';
+import {listModelReviews} from './listModelReviews.js';
+import {listOwnReviews} from './listOwnReviews.js';
+import {updateReview} from './updateReview.js';
 
-export const reviewRoutes: Route[] = [];
+export const reviewRoutes = [
+  listModelReviews,
+  listOwnReviews,
+  createReview,
+  updateReview,
+  deleteReview,
+];

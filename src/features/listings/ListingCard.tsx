@@ -1,6 +1,10 @@
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {Card} from '../../components/Card';
+import {createListingSnapshot} from '../../domain/vehicleSnapshot';
+import {spacing} from '../../theme/metrics';
+import {ShortlistButton} from '../shortlist/ShortlistButton';
 import {ListingCardContent} from './ListingCardContent';
 import {ListingRowContent} from './ListingRowContent';
 
@@ -20,15 +24,28 @@ export const ListingCard = memo(function ListingCard({
   isCompact = false,
 }: ListingCardProps) {
   return (
-    <Card
-      onPress={() => onPress(listing.id)}
-      isSelected={isSelected}
-      padding={0}>
-      {isCompact ? (
-        <ListingRowContent listing={listing} />
-      ) : (
-        <ListingCardContent listing={listing} />
+    <View>
+      <Card
+        onPress={() => onPress(listing.id)}
+        isSelected={isSelected}
+        padding={0}>
+        {isCompact ? (
+          <ListingRowContent listing={listing} />
+        ) : (
+          <ListingCardContent listing={listing} />
+        )}
+      </Card>
+      {!isCompact && (
+        <ShortlistButton
+          vehicle={createListingSnapshot(listing)}
+          variant="overlay"
+          style={styles.shortlistButton}
+        />
       )}
-    </Card>
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  shortlistButton: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

@@ -7,10 +7,13 @@ import {BottomActionBar} from '../../components/BottomActionBar';
 import {Disclaimer} from '../../components/Disclaimer';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {TopTabs} from '../../components/TopTabs';
+import {createModelSnapshot} from '../../domain/vehicleSnapshot';
 import type {QueryState} from '../../hooks/QueryState';
 import {useContainerWidth} from '../../hooks/useContainerWidth';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {PHOTO_ASPECT_RATIO, sizes, spacing} from '../../theme/metrics';
+import {ModelReviewsSection} from '../reviews/ModelReviewsSection';
+import {useRecordView} from '../shortlist/useRecordView';
 import {ModelHeader} from './ModelHeader';
 import {ModelHero} from './ModelHero';
 import {ModelOverview} from './ModelOverview';
@@ -37,6 +40,8 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
   const refreshControl = useRefreshControl(query.refetch);
   const {width, onLayout} = useContainerWidth();
   const [chosenVariantId, setChosenVariantId] = useState<string>();
+  // A detail pane opens its first row unasked, which is no sign of interest.
+  useRecordView(onBack && createModelSnapshot(model));
 
   const isWide = width >= WIDE_LAYOUT_MIN_WIDTH;
   const topInset = onBack ? insets.top : 0;
@@ -111,6 +116,16 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
                 />
               </View>
             </>
+          )}
+          {sections.includes('reviews') && (
+            <View
+              onLayout={scroll.trackSection('reviews')}
+              style={styles.section}>
+              <ModelReviewsSection
+                model={model}
+                isNearViewport={scroll.isHeaderVisible}
+              />
+            </View>
           )}
           <RelatedVehicles model={model} />
         </ScrollView>

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/apiTypes';
 import {DetailHeader} from '../../components/DetailHeader';
 import {IconButton} from '../../components/IconButton';
+import {createModelSnapshot} from '../../domain/vehicleSnapshot';
 import {useServices} from '../../hooks/useServices';
+import {ShortlistButton} from '../shortlist/ShortlistButton';
 
 interface ModelHeaderProps extends Omit<
   ComponentProps<typeof DetailHeader>,
@@ -16,22 +18,29 @@ export function ModelHeader({model, ...headerProps}: ModelHeaderProps) {
   const {t} = useTranslation();
   const {shareSheet} = useServices().device;
   const name = `${model.brandName} ${model.name}`;
+  const variant = headerProps.isSolid ? 'plain' : 'overlay';
   return (
     <DetailHeader
       {...headerProps}
       title={name}
       actions={
-        <IconButton
-          icon="share"
-          variant={headerProps.isSolid ? 'plain' : 'overlay'}
-          label={t('model.share')}
-          onPress={() =>
-            shareSheet.shareLink({
-              url: model.shareUrl,
-              message: t('model.shareMessage', {name}),
-            })
-          }
-        />
+        <>
+          <ShortlistButton
+            vehicle={createModelSnapshot(model)}
+            variant={variant}
+          />
+          <IconButton
+            icon="share"
+            variant={variant}
+            label={t('model.share')}
+            onPress={() =>
+              shareSheet.shareLink({
+                url: model.shareUrl,
+                message: t('model.shareMessage', {name}),
+              })
+            }
+          />
+        </>
       }
     />
   );

@@ -6,11 +6,13 @@ import {listingsApi} from '../../../api/listingsApi';
 import {QueryContent} from '../../../components/QueryContent';
 import {QueryOfflineBanner} from '../../../components/QueryOfflineBanner';
 import {ScreenHeader} from '../../../components/ScreenHeader';
+import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import {POLLING_INTERVAL_MS} from '../../../hooks/QueryState';
 import {useCachedQuery} from '../../../hooks/useCachedQuery';
 import {useIsTwoPane} from '../../../hooks/useIsTwoPane';
 import {useWatchedListings} from '../../liveUpdates/useWatchedListings';
 import {ModelSkeleton} from '../../models/ModelSkeleton';
+import {useRecordView} from '../../shortlist/useRecordView';
 import {PhoneListingLayout} from './PhoneListingLayout';
 import {TabletListingLayout} from './TabletListingLayout';
 
@@ -28,6 +30,11 @@ export function ListingDetail({listingId, onBack}: ListingDetailProps) {
     pollingIntervalMs: POLLING_INTERVAL_MS,
   });
   useWatchedListings([listingId]);
+  useRecordView(
+    onBack && query.data?.isOwner === false
+      ? createListingSnapshot(query.data)
+      : undefined,
+  );
 
   if (query.data && onBack && !isTablet) {
     return (

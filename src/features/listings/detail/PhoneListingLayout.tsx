@@ -6,9 +6,11 @@ import {DetailHeader} from '../../../components/DetailHeader';
 import {PhotoScrim} from '../../../components/PhotoScrim';
 import {QueryOfflineBanner} from '../../../components/QueryOfflineBanner';
 import {formatListingTitle} from '../../../domain/formatListingTitle';
+import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import type {QueryState} from '../../../hooks/QueryState';
 import {useRefreshControl} from '../../../hooks/useRefreshControl';
 import {spacing} from '../../../theme/metrics';
+import {ShortlistButton} from '../../shortlist/ShortlistButton';
 import {ListingActions} from './ListingActions';
 import {ListingHeadline} from './ListingHeadline';
 import {ListingInformation} from './ListingInformation';
@@ -32,6 +34,7 @@ export function PhoneListingLayout({
   const {top: topInset} = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const buttonVariant = isHeaderSolid ? 'plain' : 'overlay';
 
   return (
     <>
@@ -57,10 +60,13 @@ export function PhoneListingLayout({
         topInset={topInset}
         isSolid={isHeaderSolid}
         actions={
-          <ShareListingButton
-            listing={listing}
-            variant={isHeaderSolid ? 'plain' : 'overlay'}
-          />
+          <>
+            <ShortlistButton
+              vehicle={createListingSnapshot(listing)}
+              variant={buttonVariant}
+            />
+            <ShareListingButton listing={listing} variant={buttonVariant} />
+          </>
         }
       />
       <BottomActionBar>

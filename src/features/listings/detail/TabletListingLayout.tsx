@@ -1,6 +1,8 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import {useContainerWidth} from '../../../hooks/useContainerWidth';
 import {radii, spacing} from '../../../theme/metrics';
+import {ShortlistButton} from '../../shortlist/ShortlistButton';
 import {ListingActions} from './ListingActions';
 import {ListingHeadline} from './ListingHeadline';
 import {ListingInformation} from './ListingInformation';
@@ -21,6 +23,10 @@ export function TabletListingLayout({listing}: ListingProps) {
         <View style={isTwoColumn && styles.photoColumn}>
           <ListingPhotos listing={listing} style={styles.photos} />
           <View style={styles.photoButtons}>
+            <ShortlistButton
+              vehicle={createListingSnapshot(listing)}
+              variant="overlay"
+            />
             <ShareListingButton listing={listing} variant="overlay" />
           </View>
         </View>

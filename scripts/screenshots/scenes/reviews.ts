@@ -1,0 +1,46 @@
+import type {AppDriver} from '../../../dev/automation/createAppDriver';
+import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
+import type {Scenes} from '../Scene';
+
+const REVIEWS_PATH = /\/reviews$/;
+
+async function openPopularModel(app: AppDriver, suffix: string): Promise<void> {
+  const {items} = await app.fetchJson<{items: {id: string}[]}>(
+    '/models?vehicleType=car',
+  );
+  await app.openPath(`/m/${items[0]?.id}${suffix}`);
+}
+
+export const scenes: Scenes = {
+  section: async ({app, page, t}) => {
+    await openPopularModel(app, '');
+    await page.getByText(t('reviews.readAll')).scrollIntoViewIfNeeded();
+  },
+  list: ({app}) => openPopularModel(app, '/reviews'),
+  loading: async ({app}) => {
+    await app.stallRequests(REVIEWS_PATH);
+    await openPopularModel(app, '/reviews');
+  },
+  empty: async ({app}) => {
+    await app.stubResponse(REVIEWS_PATH, {items: [], nextCursor: null});
+    await openPopularModel(app, '/reviews');
+  },
+  error: async ({app}) => {
+    await app.failRequests(REVIEWS_PATH);
+    await openPopularModel(app, '/reviews');
+  },
+  'form-invalid': async ({app, page, t}) => {
+    await app.signIn(testPhoneNumbers.editor);
+    await openPopularModel(app, '/write-review');
+    await page.getByRole('button', {name: t('reviews.post')}).click();
+  },
+  mine: async ({app}) => {
+    await app.signIn(testPhoneNumbers.buyer);
+    await app.openPath('/my-reviews');
+  },
+  'mine-empty': async ({app}) => {
+    await app.signIn(testPhoneNumbers.editor);
+    await app.openPath('/my-reviews');
+  },
+  'mine-signed-out': ({app}) => app.openPath('/my-reviews'),
+};

@@ -55,7 +55,7 @@ module.exports = {
       globalTeardown: '<rootDir>/test/acceptance/support/stopServer.ts',
       setupFilesAfterEnv: [
         ...sharedConfig.setupFilesAfterEnv,
-        '<rootDir>/test/acceptance/support/allowUpdatesOutsideAct.ts',
+        '<rootDir>/test/support/jest/allowUpdatesOutsideAct.ts',
       ],
     },
   ],

@@ -10,19 +10,23 @@ interface ApiServerOptions {
   isScratch?: boolean;
   /** Skips the sample data. */
   isEmpty?: boolean;
+  /** Uses this database, for example that of another running server. */
+  databaseName?: string;
 }
 
 interface RunningApiServer extends RunningServer {
+  databaseName: string;
   exited: Promise<unknown>;
 }
 
 const serverDirectory = path.resolve(__dirname, '../../server');
-const READY_LINE_PATTERN = /^Server ready at (\S+)/;
+const READY_LINE_PATTERN = /^Server ready at (\S+) \(database (.+)\)/;
 
 /** Spawns the server's dev entry point and resolves once it listens. */
 export async function startApiServer({
   isScratch = false,
   isEmpty = false,
+  databaseName,
 }: ApiServerOptions = {}): Promise<RunningApiServer> {
   if (!existsSync(path.join(serverDirectory, 'node_modules'))) {
     throw new Error(
@@ -32,6 +36,7 @@ export async function startApiServer({
   const flags = [
     ...(isScratch ? ['--scratch'] : []),
     ...(isEmpty ? ['--empty'] : []),
+    ...(databaseName ? ['--database', databaseName] : []),
   ];
   // Without npm in between, the stop signal reaches the server itself.
   const child = spawn(
@@ -48,18 +53,20 @@ export async function startApiServer({
     child.stdout.pipe(process.stdout);
   }
 
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface({input: child.stdout}).on('line', line => {
-      const readyUrl = READY_LINE_PATTERN.exec(line)?.[1];
-      if (readyUrl) {
-        resolve(readyUrl);
-      }
-    });
-    exited.then(() => reject(new Error('The server did not start.')), reject);
-  });
+  const address = await new Promise<{url: string; databaseName: string}>(
+    (resolve, reject) => {
+      createInterface({input: child.stdout}).on('line', line => {
+        const [, url, name] = READY_LINE_PATTERN.exec(line) ?? [];
+        if (url && name) {
+          resolve({url, databaseName: name});
+        }
+      });
+      exited.then(() => reject(new Error('The server did not start.')), reject);
+    },
+  );
 
   return {
-    url,
+    ...address,
     exited,
     async stop() {
       child.kill('SIGTERM');

@@ -18,14 +18,21 @@ const HOST = '127.0.0.1';
 
 runCommand(async () => {
   const {values: flags} = parseArgs({
-    options: {scratch: {type: 'boolean'}, empty: {type: 'boolean'}},
+    options: {
+      scratch: {type: 'boolean'},
+      empty: {type: 'boolean'},
+      // A database on the server of DATABASE_URL, such as that of another process.
+      database: {type: 'string'},
+    },
   });
   const environment = readDevEnvironment();
   const scratch = flags.scratch
     ? await createScratchStorage(environment.DATABASE_URL)
     : undefined;
+  const databaseUrl = new URL(scratch?.databaseUrl ?? environment.DATABASE_URL);
+  databaseUrl.pathname = flags.database ?? databaseUrl.pathname;
   const context = await createDevContext({
-    databaseUrl: scratch?.databaseUrl ?? environment.DATABASE_URL,
+    databaseUrl: databaseUrl.href,
     mediaStoreUrl: scratch?.mediaStoreUrl ?? environment.MEDIA_STORE_URL,
     logLevel: environment.LOG_LEVEL,
   });
@@ -51,7 +58,9 @@ runCommand(async () => {
   for (const [role, {phone}] of Object.entries(testLogins)) {
     console.log(`  ${role.padEnd(6)} ${phone}`);
   }
-  console.log(`Server ready at ${context.settings.publicUrl}`);
+  console.log(
+    `Server ready at ${context.settings.publicUrl} (database ${databaseUrl.pathname.slice(1)})`,
+  );
 
   await waitForStopSignal();
   await server.stop();

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useCallLink} from '../hooks/useCallLink';
 import {
   ExternalLinkButton,
   type ExternalLinkButtonProps,
@@ -14,6 +15,7 @@ interface CallButtonProps extends Partial<
 /** Opens the dialler. A tablet without one gets an offer to copy `phone`. */
 export function CallButton({phone, ...buttonProps}: CallButtonProps) {
   const {t} = useTranslation();
+  const callLink = useCallLink(phone);
   return (
     <ExternalLinkButton
       label={t('dealers.call')}
@@ -21,12 +23,7 @@ export function CallButton({phone, ...buttonProps}: CallButtonProps) {
       variant="secondary"
       size="small"
       {...buttonProps}
-      url={`tel:${phone}`}
-      fallback={{
-        title: t('dealers.cannotCall'),
-        text: phone,
-        copyLabel: t('dealers.copyNumber'),
-      }}
+      {...callLink}
     />
   );
 }

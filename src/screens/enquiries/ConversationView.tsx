@@ -11,6 +11,7 @@ import {
   type ReportTarget,
 } from '../../features/reports/ReportSheet';
 import {BlockedNotice} from './BlockedNotice';
+import {CallIconButton} from './CallIconButton';
 import {ConversationMenu} from './ConversationMenu';
 import {MessageComposer} from './MessageComposer';
 import {MessageList} from './MessageList';
@@ -64,17 +65,20 @@ export function ConversationView({
         title={name}
         onBack={onBack}
         trailing={
-          enquiry && (
-            <IconButton
-              icon="more-vert"
-              label={t('enquiries.options')}
-              onPress={openMenu}
-            />
-          )
+          <>
+            {sellerPhone && <CallIconButton phone={sellerPhone} />}
+            {enquiry && (
+              <IconButton
+                icon="more-vert"
+                label={t('enquiries.options')}
+                onPress={openMenu}
+              />
+            )}
+          </>
         }
       />
       {banner}
-      <SubjectCard subject={subject} sellerPhone={sellerPhone} />
+      <SubjectCard subject={subject} />
       <MessageList
         conversation={conversation}
         outbox={outbox}

@@ -13,7 +13,7 @@ export function EnquiryScreen({navigation, route}: ScreenProps<'Enquiry'>) {
       ) : (
         <EnquiryDetail
           key={JSON.stringify(route.params)}
-          target={route.params}
+          target={route.params ?? {}}
           onBack={navigation.goBack}
         />
       )}

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {AppText} from '../../components/AppText';
-import {CallButton} from '../../components/CallButton';
 import {Card} from '../../components/Card';
 import {IconCircle} from '../../components/IconCircle';
 import {sizes, spacing} from '../../theme/metrics';
@@ -10,58 +9,38 @@ import {ListingSummaryRow} from './ListingSummaryRow';
 
 interface SubjectCardProps {
   subject: Schemas['EnquirySubject'];
-  sellerPhone: string | null;
 }
 
-export function SubjectCard({
-  subject: {listing, dealer},
-  sellerPhone,
-}: SubjectCardProps) {
+export function SubjectCard({subject: {listing, dealer}}: SubjectCardProps) {
   const navigation = useNavigation();
-  const canOpenListing = listing !== null && listing.price !== null;
+  // A buyer gets no price, and cannot open the listing, while it awaits moderation.
+  const openListing =
+    listing && listing.price !== null
+      ? () => navigation.navigate('ListingDetail', {listingId: listing.id})
+      : undefined;
 
   return (
-    <Card padding={0} style={styles.card}>
-      <Card
-        onPress={
-          canOpenListing
-            ? () =>
-                navigation.navigate('ListingDetail', {listingId: listing.id})
-            : undefined
-        }
-        padding={spacing.sm}
-        style={styles.content}>
-        {listing && <ListingSummaryRow listing={listing} />}
-        {dealer && (
-          <View style={styles.dealer}>
-            <IconCircle icon="storefront" diameter={sizes.touchTarget} />
-            <View style={styles.content}>
-              <AppText weight="semiBold" numberOfLines={1}>
-                {dealer.name}
-              </AppText>
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}>
-                {dealer.addressText}
-              </AppText>
-            </View>
+    <Card onPress={openListing} padding={spacing.sm} style={styles.card}>
+      {listing && <ListingSummaryRow listing={listing} />}
+      {dealer && (
+        <View style={styles.dealer}>
+          <IconCircle icon="storefront" diameter={sizes.touchTarget} />
+          <View style={styles.text}>
+            <AppText weight="semiBold" numberOfLines={1}>
+              {dealer.name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {dealer.addressText}
+            </AppText>
           </View>
-        )}
-      </Card>
-      {sellerPhone && <CallButton phone={sellerPhone} style={styles.call} />}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginHorizontal: spacing.gutter,
-    marginVertical: spacing.xs,
-  },
-  content: {flex: 1},
+  card: {marginHorizontal: spacing.gutter, marginVertical: spacing.xs},
   dealer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  call: {marginRight: spacing.sm},
+  text: {flex: 1},
 });

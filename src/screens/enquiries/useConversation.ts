@@ -22,7 +22,7 @@ export interface Conversation {
 }
 
 export function useConversation(
-  target: EnquiryTarget = {},
+  target: EnquiryTarget,
 ): QueryState<Conversation> {
   const lookup = useCachedQuery(
     enquiriesApi.endpoints.lookUpEnquiry,

@@ -34,14 +34,12 @@ export async function recordAuditEntry(
       changes[fieldName] = {from: redactValue(from), to: redactValue(to)};
     }
   }
-  await tx
-    .insert(auditEntries)
-    .values({
-      ...entry,
-      recordLabel: maskPhoneNumbers(entry.recordLabel),
-      changes,
-      createdAt: context.clock.now(),
-    });
+  await tx.insert(auditEntries).values({
+    ...entry,
+    recordLabel: maskPhoneNumbers(entry.recordLabel),
+    changes,
+    createdAt: context.clock.now(),
+  });
 }
 
 /** Masks phone numbers and truncates long text, at any depth of `value`. */

@@ -8,6 +8,8 @@ import {modelResource} from './catalogue/modelResource.js';
 import {modelWriteRoutes} from './catalogue/modelWriteRoutes.js';
 import {variantResource} from './catalogue/variantResource.js';
 import {variantWriteRoutes} from './catalogue/variantWriteRoutes.js';
+import {chargeRuleResource} from './chargeRules/chargeRuleResource.js';
+import {chargeRuleWriteRoutes} from './chargeRules/chargeRuleWriteRoutes.js';
 import {bookingResource} from './dealers/bookingResource.js';
 import {dealerResource} from './dealers/dealerResource.js';
 import {dealerWriteRoutes} from './dealers/dealerWriteRoutes.js';
@@ -32,6 +34,7 @@ const resources = [
   auditEntryResource,
   bookingResource,
   brandResource,
+  chargeRuleResource,
   dealerResource,
   feedbackResource,
   memberResource,
@@ -45,6 +48,7 @@ export const staffRoutes: Route[] = [
   ...resources.flatMap(createReadRoutes),
   ...articleWriteRoutes,
   ...brandWriteRoutes,
+  ...chargeRuleWriteRoutes,
   ...dealerWriteRoutes,
   ...modelWriteRoutes,
   ...variantWriteRoutes,

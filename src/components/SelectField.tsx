@@ -13,6 +13,8 @@ import {SearchField} from './SearchField';
 
 interface SelectFieldProps<Value extends OptionValue> extends FormFieldProps {
   options: readonly Option<Value>[];
+  /** Listed last, and also during a search that it does not match. */
+  fallbackOption?: Option<Value>;
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   placeholder?: string;
@@ -22,6 +24,7 @@ interface SelectFieldProps<Value extends OptionValue> extends FormFieldProps {
 
 export function SelectField<Value extends OptionValue>({
   options,
+  fallbackOption,
   value,
   onChange,
   placeholder,
@@ -32,7 +35,10 @@ export function SelectField<Value extends OptionValue>({
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   // Dropdown mutates its items, so it receives copies.
-  const items = useMemo(() => options.map(option => ({...option})), [options]);
+  const items = useMemo(
+    () => options.concat(fallbackOption ?? []).map(option => ({...option})),
+    [options, fallbackOption],
+  );
   const selectedItem = items.find(item => item.value === value);
   const {label, error} = fieldProps;
 
@@ -53,6 +59,10 @@ export function SelectField<Value extends OptionValue>({
         autoScroll={false}
         inverted={false}
         search={isSearchable}
+        searchQuery={(text, itemLabel) =>
+          itemLabel === fallbackOption?.label ||
+          normalizeLabel(itemLabel).includes(normalizeLabel(text))
+        }
         onChangeText={setQuery}
         renderInputSearch={onSearch => (
           <SearchField
@@ -99,6 +109,11 @@ export function SelectField<Value extends OptionValue>({
       />
     </FormField>
   );
+}
+
+/** Lets `xuv 700` find `XUV700`. */
+function normalizeLabel(text: string): string {
+  return text.toLowerCase().replace(/[\s-]/g, '');
 }
 
 const styles = StyleSheet.create({

@@ -13,6 +13,7 @@ function openBrandField() {
       label="Brand"
       isSearchable
       options={options}
+      fallbackOption={{value: 0, label: 'Other'}}
       value={null}
       onChange={onChange}
     />,
@@ -36,4 +37,12 @@ test('lists only the options that match the search', () => {
 
   expect(screen.getByText('Maruti Suzuki')).toBeOnTheScreen();
   expect(screen.queryByText('Tata')).toBeNull();
+});
+
+test('keeps the fallback option when a search matches nothing', () => {
+  openBrandField();
+
+  fireEvent.changeText(screen.getByLabelText('Search'), 'Premier');
+
+  expect(screen.getByText('Other')).toBeOnTheScreen();
 });

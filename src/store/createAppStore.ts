@@ -14,6 +14,7 @@ import {createHttpClient} from '../api/createHttpClient';
 import {createTokenStore} from '../api/createTokenStore';
 import type {DeviceServices} from '../device/DeviceServices';
 import {createRootReducer, type RootState} from './createRootReducer';
+import {createSellDraftMiddleware} from './createSellDraftMiddleware';
 import {isSessionEnded, sessionExpired, signedIn} from './sessionSlice';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
@@ -57,7 +58,11 @@ export function createAppStore(
         // Both checks walk the whole response cache on every action.
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(createSessionMiddleware(), baseApi.middleware),
+      }).concat(
+        createSessionMiddleware(),
+        createSellDraftMiddleware(services),
+        baseApi.middleware,
+      ),
   });
   const persistor = persistStore(store);
 

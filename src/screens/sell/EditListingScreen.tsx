@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../api/apiTypes';
+import {listingsApi} from '../../api/listingsApi';
+import {MessageState} from '../../components/MessageState';
+import {QueryContent} from '../../components/QueryContent';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {SkeletonRows} from '../../components/SkeletonRows';
+import {useCachedQuery} from '../../hooks/useCachedQuery';
+import type {ScreenProps} from '../../navigation/routeTypes';
+import {EditListingForm} from './EditListingForm';
+
+export function EditListingScreen({
+  navigation,
+  route,
+}: ScreenProps<'EditListing'>) {
+  const {t} = useTranslation();
+  // Set once, so that neither a refetch nor an expired session resets the form.
+  const [original, setOriginal] = useState<Schemas['ListingDetail']>();
+  const query = useCachedQuery(
+    listingsApi.endpoints.getListing,
+    route.params.listingId,
+    {skip: original !== undefined},
+  );
+  const {data, isFetching} = query;
+  if (!original && !isFetching && data?.isOwner && data.status !== 'sold') {
+    setOriginal(data);
+  }
+
+  const skeleton = <SkeletonRows photoPosition="none" />;
+  const unavailableState = {
+    icon: 'edit-off',
+    title: t('sell.edit.unavailableTitle'),
+    message: t('sell.edit.unavailableMessage'),
+    action: {
+      label: t('sell.mine.title'),
+      onPress: () => navigation.popTo('MyListings'),
+    },
+  } as const;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('sell.edit.title')} onBack={navigation.goBack} />
+      {original ? (
+        <EditListingForm listing={original} />
+      ) : (
+        <QueryContent
+          query={query}
+          skeleton={skeleton}
+          errorTitle={t('listings.detail.errorTitle')}
+          notFoundState={unavailableState}>
+          {() =>
+            isFetching ? skeleton : <MessageState {...unavailableState} />
+          }
+        </QueryContent>
+      )}
+    </Screen>
+  );
+}

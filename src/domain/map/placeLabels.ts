@@ -24,7 +24,7 @@ const LABEL_MIN_ZOOMS = [0, 5, 6, 7, 8.3, 9.5, 9.8, 10.2];
 
 const LAST_CITY_RANK = 2;
 /** A city's name moves below or above a pin that covers it. */
-const CITY_VERTICAL_OFFSETS = [0, 16, -16, 32, -32, 48];
+const CITY_VERTICAL_OFFSETS = [0, 16, -16, 32, -32];
 /** Poppins' mean character width, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 const HORIZONTAL_PADDING = 7;

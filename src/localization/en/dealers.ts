@@ -2,7 +2,7 @@ export const dealers = {
   nearYou: 'Near you',
   locating: 'Finding your location…',
   loading: 'Finding dealers…',
-  chooseCity: 'Choose a city',
+  chooseCity: 'Choose city',
   noAreaTitle: 'Where are you looking?',
   noAreaMessage: 'See verified showrooms near you or in any city.',
   changeCity: '{{area}}, change city',

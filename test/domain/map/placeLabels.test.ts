@@ -8,7 +8,7 @@ const OPTIONS = {
   area: {left: 0, top: 0, right: 400, bottom: 400},
   obstacles: [],
 };
-const PIN_BOX = {left: 180, top: 180, right: 220, bottom: 220};
+const PIN_BOX = {left: 183, top: 183, right: 217, bottom: 217};
 const CITY = {name: 'Mumbai', rank: 0, x: 200, y: 200};
 const LOCALITY = {name: 'Kurla', rank: 5, x: 205, y: 200};
 

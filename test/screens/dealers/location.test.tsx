@@ -84,7 +84,7 @@ test('a slow fix does not override a city chosen in the meantime', async () => {
   device.locationProvider.requestLocation = () =>
     new Promise(resolve => (resolveLocation = resolve));
   await openDealers(await startDealersApi(), {device});
-  await pressButton('Choose a city');
+  await pressButton('Choose city');
   await chooseOption(/^Jaipur/);
 
   await act(async () =>

@@ -1,5 +1,4 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import '../../acceptance/support/allowUpdatesOutsideAct';
 import {buildPage} from '../../factories/catalogue';
 import {buildDealer, buildDealerPage} from '../../factories/dealers';
 import {createFakeDevice} from '../../fakes/createFakeDevice';

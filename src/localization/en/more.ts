@@ -4,9 +4,7 @@ export const more = {
   account: 'Account',
   myListings: 'My Listings',
   myBookings: 'My Bookings',
-  offlineLibrary: 'Offline Library',
   language: 'Language',
-  feedback: 'Send feedback',
   dataCredits: 'Data credits',
   version: 'Pahiya {{appVersion}}',
   creditsIntroduction:

@@ -7,9 +7,7 @@ export const more: Translation<typeof english> = {
   account: 'खाता',
   myListings: 'मेरे विज्ञापन',
   myBookings: 'मेरी बुकिंग',
-  offlineLibrary: 'ऑफ़लाइन लाइब्रेरी',
   language: 'भाषा',
-  feedback: 'सुझाव भेजें',
   dataCredits: 'डेटा के स्रोत',
   version: 'पहिया {{appVersion}}',
   creditsIntroduction:

@@ -64,7 +64,7 @@ export function MoreScreen() {
           />
           <MenuRow
             icon="download"
-            label={t('more.offlineLibrary')}
+            label={t('library.title')}
             value={libraryBytes > 0 ? formatFileSize(libraryBytes) : undefined}
             onPress={() => navigate('OfflineLibrary')}
           />
@@ -73,7 +73,7 @@ export function MoreScreen() {
           <LanguageRow />
           <MenuRow
             icon="lightbulb"
-            label={t('more.feedback')}
+            label={t('feedback.title')}
             onPress={() => navigate('Feedback')}
           />
           <MenuRow

@@ -38,6 +38,11 @@ body,
   flex-direction: column;
 }
 
+/* A browser scrolls hidden overflow to reveal a field that is focused while its sheet slides in. */
+#root div:has([role='dialog']) {
+  overflow: clip;
+}
+
 /* Phones draw no scrollbar gutter and no focus ring around a text field. */
 * {
   scrollbar-width: none;

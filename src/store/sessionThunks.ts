@@ -18,9 +18,12 @@ export function signIn(verification: Schemas['OtpVerification']): AppThunk {
 /** Always succeeds on the device, offline too. The server is told if it can be reached. */
 export function signOut(): AppThunk {
   return async (dispatch, _getState, services) => {
-    const {httpClient, tokenStore, flushStorage} = services;
+    const {device, httpClient, tokenStore, flushStorage} = services;
     const tokens = await tokenStore.loadTokens().catch(() => null);
-    await tokenStore.saveTokens(null);
+    await Promise.allSettled([
+      tokenStore.saveTokens(null),
+      device.secureStorage.removeSecret('bookingTokens'),
+    ]);
     dispatch(signedOut());
     if (tokens) {
       const {refreshToken} = tokens;

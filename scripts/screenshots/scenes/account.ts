@@ -25,6 +25,16 @@ export const scenes: Scenes = {
   'sign-in-code': context => enterCode(context, '481'),
   'sign-in-invalid-code': context => enterCode(context, '000000'),
   'sign-in-name': context => enterCode(context, TEST_OTP_CODE),
+  'more-guest': ({app}) => app.openPath('/more'),
+  'more-signed-in': context => openSignedIn(context, '/more'),
+  'sign-out-confirm': async context => {
+    await openSignedIn(context, '/more');
+    await pressButton(context, context.t('account.signOut.action'));
+  },
+  'helpline-copy': async ({app, page, t}) => {
+    await app.openPath('/more');
+    await page.getByText(t('account.helpline.message')).click();
+  },
   profile: context => openSignedIn(context, '/profile'),
   'profile-discard': async context => {
     const {page, t} = context;

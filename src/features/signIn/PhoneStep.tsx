@@ -82,14 +82,19 @@ export function PhoneStep({
             {t('account.signIn.agreement')}
           </AppText>
           <View style={styles.links}>
-            {(['terms', 'privacy'] as const).map(documentName => (
-              <TextLink
-                key={documentName}
-                variant="caption"
-                label={t(`account.legal.${documentName}`)}
-                onPress={() => onOpenDocument(documentName)}
-              />
-            ))}
+            <TextLink
+              variant="caption"
+              label={t('account.legal.terms')}
+              onPress={() => onOpenDocument('terms')}
+            />
+            <AppText variant="caption" color="textSecondary">
+              {t('account.signIn.conjunction')}
+            </AppText>
+            <TextLink
+              variant="caption"
+              label={t('account.legal.privacy')}
+              onPress={() => onOpenDocument('privacy')}
+            />
           </View>
         </View>
       </View>
@@ -103,8 +108,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     marginTop: spacing.xs,
   },
-  links: {flexDirection: 'row', gap: spacing.xs},
+  links: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });

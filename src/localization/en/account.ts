@@ -10,6 +10,7 @@ export const account = {
     numberUse:
       'We use your number to sign you in and to text you about your listings, enquiries and test drives.',
     agreement: 'By continuing you agree to our',
+    conjunction: 'and',
     codeTitle: 'Enter the 6-digit code',
     codeLabel: '6-digit code',
     sentTo: 'Sent to {{phone}}',
@@ -46,8 +47,6 @@ export const account = {
     offline: 'You are offline. Connect to the internet to save.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'Your profile will stay as it was.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   signOut: {
     action: 'Sign out',

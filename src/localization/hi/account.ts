@@ -13,6 +13,7 @@ export const account: Translation<typeof english> = {
     numberUse:
       'हम आपके नंबर से आपको साइन इन करते हैं और आपके विज्ञापनों, पूछताछ और टेस्ट ड्राइव के SMS भेजते हैं।',
     agreement: 'आगे बढ़कर आप इन्हें मानते हैं:',
+    conjunction: 'और',
     codeTitle: '6 अंकों का कोड डालें',
     codeLabel: '6 अंकों का कोड',
     sentTo: '{{phone}} पर भेजा गया',
@@ -49,8 +50,6 @@ export const account: Translation<typeof english> = {
     offline: 'आप ऑफ़लाइन हैं। सेव करने के लिए इंटरनेट से जुड़ें।',
     discardTitle: 'बदलाव छोड़ दें?',
     discardMessage: 'आपकी प्रोफ़ाइल पहले जैसी रहेगी।',
-    discard: 'छोड़ दें',
-    keepEditing: 'बदलाव जारी रखें',
   },
   signOut: {
     action: 'साइन आउट करें',

@@ -1,20 +1,16 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {accountApi} from '../../api/accountApi';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {FormContainer} from '../../components/FormContainer';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {showToast} from '../../components/showToast';
 import {TextField} from '../../components/TextField';
+import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
 import {formatMobileNumber} from '../../domain/formatMobileNumber';
 import {DisplayNameField} from '../../features/signIn/DisplayNameField';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
@@ -31,9 +27,9 @@ export function ProfileForm({user}: {user: SessionUser}) {
   const isOffline = useIsOffline();
   const [updateProfile, {isSuccess: isSaved}] =
     accountApi.useUpdateProfileMutation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const {control, handleSubmit, formState} = useForm<ProfileValues>({
-    defaultValues: {displayName: user.displayName, city: user.city},
+    values: {displayName: user.displayName, city: user.city},
+    resetOptions: {keepDirtyValues: true},
   });
   const displayName = useController({
     control,
@@ -44,11 +40,7 @@ export function ProfileForm({user}: {user: SessionUser}) {
   });
   const city = useController({control, name: 'city'});
 
-  usePreventRemove(formState.isDirty && !isSaved, ({data}) =>
-    setBlockedAction(data.action),
-  );
-
-  // In an effect, so that the guard above is off before the screen closes.
+  // In an effect, so that the guard is off before the screen closes.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -95,21 +87,11 @@ export function ProfileForm({user}: {user: SessionUser}) {
         cityId={city.field.value}
         onChange={city.field.onChange}
       />
-      {blockedAction && (
-        <ConfirmDialog
-          isOpen
-          isDestructive
-          title={t('account.profile.discardTitle')}
-          message={t('account.profile.discardMessage')}
-          confirmLabel={t('account.profile.discard')}
-          cancelLabel={t('account.profile.keepEditing')}
-          onConfirm={() => {
-            setBlockedAction(undefined);
-            navigation.dispatch(blockedAction);
-          }}
-          onCancel={() => setBlockedAction(undefined)}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasChanges={formState.isDirty && !isSaved}
+        title={t('account.profile.discardTitle')}
+        message={t('account.profile.discardMessage')}
+      />
     </FormContainer>
   );
 }

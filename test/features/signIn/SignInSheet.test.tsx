@@ -156,7 +156,9 @@ test('asks for a display name on the first sign-in', async () => {
 
   await signInThroughSheet(PHONE, ' Asha ');
 
-  await waitFor(() => expect(screen.queryByText('Your name')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Your name')).not.toBeOnTheScreen(),
+  );
   expect(api.getRequests('PATCH /me')).toMatchObject([
     {body: {displayName: 'Asha'}},
   ]);

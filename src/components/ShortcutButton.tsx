@@ -1,5 +1,7 @@
-import {StyleSheet} from 'react-native';
-import {spacing} from '../theme/metrics';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {usePendingAction} from '../hooks/usePendingAction';
+import {colors} from '../theme/colors';
+import {radii, sizes, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconCircle} from './IconCircle';
@@ -8,7 +10,8 @@ import {Touchable} from './Touchable';
 interface ShortcutButtonProps {
   icon: IconName;
   label: string;
-  onPress: () => void;
+  /** While a returned promise is pending, a spinner replaces the icon. */
+  onPress: () => unknown;
   isActive?: boolean;
 }
 
@@ -19,16 +22,22 @@ export function ShortcutButton({
   onPress,
   isActive = false,
 }: ShortcutButtonProps) {
+  const {isPending, runAction} = usePendingAction(onPress);
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      aria-busy={isPending}
+      onPress={runAction}
       style={styles.button}>
-      <IconCircle
-        icon={icon}
-        color={isActive ? 'textOnLight' : 'accent'}
-        backgroundColor={isActive ? 'accent' : 'surfaceRaised'}
-      />
+      {isPending ? (
+        <ActivityIndicator color={colors.accent} style={styles.spinner} />
+      ) : (
+        <IconCircle
+          icon={icon}
+          color={isActive ? 'textOnLight' : 'accent'}
+          backgroundColor={isActive ? 'accent' : 'surfaceRaised'}
+        />
+      )}
       <AppText variant="caption" numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
@@ -38,5 +47,11 @@ export function ShortcutButton({
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs},
+  spinner: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
   label: {minWidth: 60, textAlign: 'center'},
 });

@@ -49,7 +49,8 @@ export type RootParamList = {
   Inbox: {listingId?: string} | undefined;
   /** With a listing or dealer, it opens the user's enquiry on it or starts one. */
   Enquiry: {enquiryId: string} | {listingId: string} | {dealerId: string};
-  Emi: {price?: number; vehicleName?: string} | undefined;
+  Emi:
+    {price?: number; vehicleName?: string; isOnRoadPrice?: boolean} | undefined;
   Compare: undefined;
   ModelReviews: {modelId: string};
   WriteReview: {modelId: string};

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {OptionRow} from '../../components/OptionRow';
-import {SearchField} from '../../components/SearchField';
 import {Sheet} from '../../components/Sheet';
+import {SheetSearchField} from '../../components/SheetSearchField';
 import {getCityName, getStateName, searchCities} from '../../domain/cities';
 import {useLanguage} from '../../hooks/useLanguage';
 
@@ -42,7 +42,12 @@ function OpenCityPickerSheet({
       isFullHeight
       onClose={onClose}
       title={t('home.chooseCity')}
-      header={<CitySearchField onChangeText={setSearchText} />}>
+      header={
+        <SheetSearchField
+          placeholder={t('home.searchCity')}
+          onChangeText={setSearchText}
+        />
+      }>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
       <View>
         {cities.map(city => (
@@ -62,25 +67,5 @@ function OpenCityPickerSheet({
         <AppText color="textSecondary">{t('home.noCityMatches')}</AppText>
       )}
     </Sheet>
-  );
-}
-
-/** Holds its own text, because props reach a sheet's portal one render late. */
-function CitySearchField({
-  onChangeText,
-}: {
-  onChangeText: (text: string) => void;
-}) {
-  const {t} = useTranslation();
-  const [text, setText] = useState('');
-  return (
-    <SearchField
-      value={text}
-      placeholder={t('home.searchCity')}
-      onChangeText={nextText => {
-        setText(nextText);
-        onChangeText(nextText);
-      }}
-    />
   );
 }

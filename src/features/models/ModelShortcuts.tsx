@@ -4,6 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {ShortcutButton} from '../../components/ShortcutButton';
 import {spacing} from '../../theme/metrics';
+import {CompareShortcut} from '../compare/CompareShortcut';
+import {EmiShortcut} from '../quote/EmiShortcut';
 
 interface ModelShortcutsProps {
   model: Schemas['ModelDetail'];
@@ -14,20 +16,13 @@ export function ModelShortcuts({model, variant}: ModelShortcutsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id: modelId, vehicleType, brandId} = model;
-  const price = variant?.exShowroomPrice ?? model.priceMin ?? undefined;
 
   return (
     <View style={styles.row}>
-      <ShortcutButton
-        icon="calculate"
-        label={t('model.actions.emi')}
-        onPress={() =>
-          navigation.navigate('Emi', {
-            price,
-            vehicleName: `${model.brandName} ${model.name}`,
-          })
-        }
-      />
+      {vehicleType === 'car' && variant && (
+        <CompareShortcut model={model} variantId={variant.id} />
+      )}
+      <EmiShortcut model={model} variant={variant} />
       {model.brochureUrl && (
         <ShortcutButton
           icon="picture-as-pdf"

@@ -10,6 +10,7 @@ import {Touchable} from '../../components/Touchable';
 import {useFormat} from '../../hooks/useFormat';
 import {colors} from '../../theme/colors';
 import {spacing} from '../../theme/metrics';
+import {CompareToggle} from '../compare/CompareToggle';
 import {useVariantLabel} from './useVariantLabel';
 
 type VariantFilter = Schemas['Fuel'] | Schemas['Transmission'];
@@ -77,6 +78,7 @@ export function VariantList({model, onVariantPress}: VariantListProps) {
                 {formatShortRupees(variant.exShowroomPrice)}
               </AppText>
             </Touchable>
+            {model.vehicleType === 'car' && <CompareToggle variant={variant} />}
           </View>
         ))}
       </Card>

@@ -1,4 +1,34 @@
 import type {compare as english} from '../en/compare';
 import type {Translation} from '../Translation';
 
-export const compare: Translation<typeof english> = {};
+export const compare: Translation<typeof english> = {
+  title: 'कारों की तुलना',
+  errorTitle: 'आपकी कारें लोड नहीं हो पाईं',
+  emptyTitle: 'कारों को आमने-सामने रखें',
+  emptyMessage: 'दो या तीन कारें चुनें और देखें कि उनमें क्या फ़र्क़ है।',
+  singleTitle: 'एक कार और जोड़ें',
+  singleMessage: 'कोई दूसरी कार चुनें, या इसी मॉडल का दूसरा वेरिएंट।',
+  addCar: 'कार जोड़ें',
+  addSecondCar: 'दूसरी कार चुनें',
+  add: '{{name}} को तुलना में जोड़ें',
+  remove: '{{name}} को तुलना से हटाएँ',
+  added: 'तुलना में जोड़ा गया ({{maximum}} में से {{position}})',
+  alreadyAdded: 'यह वेरिएंट पहले से तुलना में है।',
+  full: 'एक बार में {{maximum}} कारों की तुलना हो सकती है। नई जोड़ने के लिए एक हटाएँ।',
+  variantDeleted: 'एक कार अब हमारी सूची में नहीं है, इसलिए उसे हटा दिया गया।',
+  switchVariant: 'वेरिएंट बदलता है',
+  differencesOnly: 'सिर्फ़ फ़र्क़ दिखाएँ',
+  noDifferences: 'हमारी जानकारी के हिसाब से इन कारों में कोई फ़र्क़ नहीं है।',
+  differentRow: '{{label}}, अलग है',
+  missingValue: 'जानकारी नहीं',
+  summaryGroup: 'एक नज़र में',
+  price: 'एक्स-शोरूम क़ीमत',
+  fuel: 'ईंधन',
+  transmission: 'ट्रांसमिशन',
+  editorRating: 'संपादक की रेटिंग',
+  searchCars: 'ब्रांड या मॉडल खोजें',
+  popularCars: 'लोकप्रिय कारें',
+  pickerErrorTitle: 'कारें लोड नहीं हो पाईं',
+  noCars: 'कोई कार नहीं मिली। दूसरा ब्रांड या मॉडल खोजें।',
+  noVariants: 'इस मॉडल का कोई वेरिएंट अभी तुलना के लिए नहीं है।',
+};

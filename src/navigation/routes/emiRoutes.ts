@@ -1,3 +1,11 @@
+import {EmiScreen} from '../../screens/emi/EmiScreen';
 import type {StackRoute} from '../routeTypes';
 
-export const emiRoutes: StackRoute[] = [];
+export const emiRoutes: StackRoute[] = [
+  {
+    name: 'Emi',
+    getComponent: () => EmiScreen,
+    path: 'emi',
+    parse: {price: Number, isOnRoadPrice: text => text === 'true'},
+  },
+];

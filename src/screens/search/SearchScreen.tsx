@@ -21,7 +21,7 @@ import {RecentSearches} from './RecentSearches';
 import {ResultDetail} from './ResultDetail';
 import {ResultGroups} from './ResultGroups';
 import {listResultKeys} from './resultKeys';
-import {useSearchResults} from './useSearchResults';
+import {useSearchResults} from '../../hooks/useSearchResults';
 
 /** The server's limit. */
 const MAX_SEARCH_LENGTH = 100;

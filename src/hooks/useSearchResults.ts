@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import type {Schemas} from '../../api/apiTypes';
-import {discoveryApi} from '../../api/discoveryApi';
-import {POLLING_INTERVAL_MS, type QueryState} from '../../hooks/QueryState';
-import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useAppSelector} from '../../store/storeHooks';
+import type {Schemas} from '../api/apiTypes';
+import {discoveryApi} from '../api/discoveryApi';
+import {POLLING_INTERVAL_MS, type QueryState} from './QueryState';
+import {useCachedQuery} from './useCachedQuery';
+import {useAppSelector} from '../store/storeHooks';
 
 const MIN_SEARCH_LENGTH = 2;
 const DEBOUNCE_DELAY_MS = 300;

@@ -3,8 +3,11 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-/** Sharp under a moderate pinch zoom, at about 14 MB for an A4 page. */
-const CANVAS_WIDTH_PIXELS = 1600;
+/** Keeps a page sharp under pinch zoom up to this factor. */
+const OVERSAMPLING_FACTOR = 2;
+
+/** An A4 page of this width takes about 18 MB. */
+const MAX_CANVAS_WIDTH_PIXELS = 1800;
 
 type StatusListener = (status: 'rendered' | 'failed') => void;
 
@@ -39,7 +42,11 @@ function renderCanvas(
   element: HTMLElement,
   onStatus: StatusListener,
 ): () => void {
-  const scale = CANVAS_WIDTH_PIXELS / page.getViewport({scale: 1}).width;
+  const canvasWidth = Math.min(
+    element.clientWidth * devicePixelRatio * OVERSAMPLING_FACTOR,
+    MAX_CANVAS_WIDTH_PIXELS,
+  );
+  const scale = canvasWidth / page.getViewport({scale: 1}).width;
   const viewport = page.getViewport({scale});
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;

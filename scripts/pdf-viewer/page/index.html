@@ -7,9 +7,6 @@
       content="width=device-width, initial-scale=1, maximum-scale=5" />
     <title>PDF viewer</title>
     <style>
-      :root {
-        color-scheme: dark;
-      }
       body {
         max-width: 900px;
         margin: 0 auto;

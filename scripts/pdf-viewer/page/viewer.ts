@@ -3,9 +3,12 @@
 // Importing the worker makes pdf.js run it on the main thread.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import {getDocument} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {colors} from '../../../src/theme/colors';
 import {createPageElement} from './createPageElement';
 
 declare const ReactNativeWebView: {postMessage(data: string): void};
+
+document.documentElement.style.background = colors.background;
 
 window.addEventListener(
   'message',

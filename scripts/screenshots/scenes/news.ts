@@ -25,8 +25,8 @@ export const scenes: Scenes = {
     await app.openPath('/news?kind=review');
     await page.getByLabel(t('news.save.add')).nth(1).click();
     await page.getByText(t('news.save.saved')).waitFor();
-    await page.getByText(t('news.save.saved')).waitFor({state: 'hidden'});
     await app.goOffline();
+    await app.openPath('/news?kind=review');
   },
   loading: async ({app}) => {
     await app.stallRequests('/articles');

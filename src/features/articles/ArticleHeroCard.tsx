@@ -32,10 +32,13 @@ export const ArticleHeroCard = memo(function ArticleHeroCard({
       isSelected={isSelected}
       padding={0}
       style={style}>
-      <MediaPhoto path={article.heroUrl} size="hero">
-        <PhotoScrim height="35%" />
+      <View>
+        <MediaPhoto path={article.heroUrl} size="hero" />
+        <View style={styles.scrim}>
+          <PhotoScrim height="35%" />
+        </View>
         <Badge label={t(`news.kinds.${article.kind}`)} style={styles.badge} />
-      </MediaPhoto>
+      </View>
       <View style={styles.text}>
         <AppText variant="cardTitle" numberOfLines={3}>
           {article.title}
@@ -49,6 +52,8 @@ export const ArticleHeroCard = memo(function ArticleHeroCard({
 });
 
 const styles = StyleSheet.create({
+  // Overlaps the photo's lower edge, which shows as a line at a fractional height.
+  scrim: {position: 'absolute', top: 0, right: 0, bottom: -2, left: 0},
   badge: {position: 'absolute', top: spacing.md, left: spacing.md},
   text: {
     flexGrow: 1,

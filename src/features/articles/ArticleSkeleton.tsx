@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 760,
     gap: spacing.md,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
     overflow: 'hidden',
   },

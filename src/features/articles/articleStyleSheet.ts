@@ -6,7 +6,7 @@ import {radii, spacing} from '../../theme/metrics';
 export const ARTICLE_STYLE_SHEET = `
 ${fontFaceRules.join('\n')}
 html { font-size: 17px; font: -apple-system-body; -webkit-text-size-adjust: 100%; color-scheme: dark; background: ${colors.background}; }
-body { max-width: 720px; margin: 0 auto; padding: 0 ${spacing.gutter}px ${2 * spacing.gutter}px; font: 0.92rem/1.7 Poppins, sans-serif; color: ${colors.textPrimary}; overflow-wrap: break-word; }
+body { max-width: 720px; margin: 0 auto; padding: ${spacing.sm}px ${spacing.gutter}px ${2 * spacing.gutter}px; font: 0.92rem/1.7 Poppins, sans-serif; color: ${colors.textPrimary}; overflow-wrap: break-word; }
 h1, h2, h3, h4, strong, b, th { font-weight: 600; }
 h1 { margin: 0.8em 0 0.35em; font-size: 1.35rem; line-height: 1.35; }
 h2 { margin: 1.5em 0 0.5em; font-size: 1.1rem; line-height: 1.4; }

@@ -26,7 +26,7 @@ export function LibraryUsage({itemCount, onDeleteAll}: LibraryUsageProps) {
   const usedShare = usedBytes / MAX_LIBRARY_BYTES;
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <AppText variant="cardTitle">
         {t('library.usage', {
           used: formatFileSize(usedBytes),
@@ -54,8 +54,12 @@ export function LibraryUsage({itemCount, onDeleteAll}: LibraryUsageProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: spacing.xs},
   bar: {marginTop: spacing.sm},
-  footer: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
   count: {flex: 1},
 });

@@ -18,29 +18,34 @@ export function TabletListingLayout({listing}: ListingProps) {
   const isTwoColumn = width >= TWO_COLUMN_MIN_WIDTH;
 
   return (
-    <ScrollView onLayout={onLayout} contentContainerStyle={styles.content}>
-      <View style={isTwoColumn ? styles.columns : styles.stack}>
-        <View style={isTwoColumn && styles.photoColumn}>
-          <ListingPhotos listing={listing} style={styles.photos} />
-          <View style={styles.photoButtons}>
-            <ShortlistButton
-              vehicle={createListingSnapshot(listing)}
-              variant="overlay"
-            />
-            <ShareListingButton listing={listing} variant="overlay" />
+    <View onLayout={onLayout} style={styles.container}>
+      {width > 0 && (
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={isTwoColumn ? styles.columns : styles.stack}>
+            <View style={isTwoColumn && styles.photoColumn}>
+              <ListingPhotos listing={listing} style={styles.photos} />
+              <View style={styles.photoButtons}>
+                <ShortlistButton
+                  vehicle={createListingSnapshot(listing)}
+                  variant="overlay"
+                />
+                <ShareListingButton listing={listing} variant="overlay" />
+              </View>
+            </View>
+            <View style={[styles.stack, isTwoColumn && styles.headlineColumn]}>
+              <ListingHeadline listing={listing} />
+              <ListingActions listing={listing} />
+            </View>
           </View>
-        </View>
-        <View style={[styles.stack, isTwoColumn && styles.headlineColumn]}>
-          <ListingHeadline listing={listing} />
-          <ListingActions listing={listing} />
-        </View>
-      </View>
-      <ListingInformation listing={listing} />
-    </ScrollView>
+          <ListingInformation listing={listing} />
+        </ScrollView>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: {flex: 1},
   content: {
     alignSelf: 'center',
     gap: spacing.gutter,

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks/QueryState';
+import {useKeepListAtTop} from '../hooks/useKeepListAtTop';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {colors} from '../theme/colors';
 import {spacing} from '../theme/metrics';
@@ -27,6 +28,7 @@ export function PagedList<Item extends {id: string}>({
   ...listProps
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(list.refetch);
+  const listBindings = useKeepListAtTop<Item>(list.data?.[0]?.id);
   return (
     <QueryContent query={list} skeleton={skeleton} errorTitle={errorTitle}>
       {items =>
@@ -38,6 +40,7 @@ export function PagedList<Item extends {id: string}>({
           </ScrollView>
         ) : (
           <FlashList
+            {...listBindings}
             data={items}
             keyExtractor={getItemId}
             refreshControl={refreshControl}

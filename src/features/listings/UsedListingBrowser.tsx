@@ -20,9 +20,6 @@ import {NewListingsButton} from './NewListingsButton';
 import {useEmptyListingsState} from './useEmptyListingsState';
 import {useVisibleListingUpdates} from './useVisibleListingUpdates';
 
-/** A list at its top stays there and shows a new first row; otherwise its rows hold still. */
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: 10};
-
 interface UsedListingBrowserProps {
   /** Rendered at the top of the list pane. */
   header: ReactNode;
@@ -82,7 +79,6 @@ export function UsedListingBrowser({
                 />
               )}
               onViewableItemsChanged={trackViewableItems}
-              maintainVisibleContentPosition={SCROLL_ANCHORING}
               skeleton={
                 <SkeletonRows photoPosition={isTwoPane ? 'left' : 'top'} />
               }

@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
 import {users} from '../../src/db/schema/accounts.js';
+import {rateLimits} from '../../src/db/schema/rateLimits.js';
 import {deleteOrphanedPhotosJob} from '../../src/uploads/deleteOrphanedPhotosJob.js';
 import {createListing} from '../factories/listings.js';
 import {createEditor, createSignedInUser} from '../factories/users.js';
@@ -82,6 +83,25 @@ test.each(['', 'not a photo'])('refuses the file content "%s"', async text => {
   const response = await upload(Buffer.from(text));
 
   expect(response.body.errorCode).toBe('PHOTO_INVALID');
+});
+
+test('refuses the 301st upload of a day', async () => {
+  const {upload, uploadImage} = await createUploader();
+  await uploadImage();
+  await server.db.update(rateLimits).set({points: 300});
+
+  await upload(await createImage().toBuffer()).expect(429);
+});
+
+test('refuses a photo over 50 megapixels', async () => {
+  const {upload} = await createUploader();
+  const image = sharp({
+    create: {width: 8_000, height: 6_400, channels: 3, background: 'grey'},
+  });
+
+  await upload(await image.jpeg({optimiseCoding: false}).toBuffer()).expect(
+    413,
+  );
 });
 
 test('does not treat a text field as a file path', async () => {

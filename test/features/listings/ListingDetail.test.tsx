@@ -44,6 +44,14 @@ test('opens the report sheet for a signed-in buyer', async () => {
   expect(await screen.findByText('Report this listing')).toBeOnTheScreen();
 });
 
+test('opens the gallery from a photo', async () => {
+  await renderListing();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Photo 1 of 2'}));
+
+  expect(await screen.findByLabelText('Show photo 2')).toBeOnTheScreen();
+});
+
 test('shares the public link', async () => {
   const device = createFakeDevice();
   const shareLink = jest.spyOn(device.shareSheet, 'shareLink');

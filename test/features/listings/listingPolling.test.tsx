@@ -63,7 +63,7 @@ test('a poll removes a sold listing from the first page', async () => {
 
   await advanceToNextPoll();
 
-  await waitFor(() => expect(screen.queryByText(/Alto/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Alto/)).not.toBeOnTheScreen());
 });
 
 test('an unchanged poll re-renders no row', async () => {
@@ -83,7 +83,7 @@ test('a longer list drops a sold row without reloading its pages', async () => {
 
   await advanceToNextPoll();
 
-  await waitFor(() => expect(screen.queryByText(/Alto/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Alto/)).not.toBeOnTheScreen());
   expect(
     api.getRequests('GET /listings').filter(({query}) => !query.limit),
   ).toHaveLength(2);
@@ -95,7 +95,7 @@ test('a longer list offers no new listings while there are none', async () => {
   await advanceToNextPoll();
   await waitForResponses();
 
-  expect(screen.queryByText('New listings')).toBeNull();
+  expect(screen.queryByText('New listings')).not.toBeOnTheScreen();
 });
 
 test('a longer list shows a new listing only on request', async () => {
@@ -103,7 +103,7 @@ test('a longer list shows a new listing only on request', async () => {
   liveListings.unshift(baleno);
   await advanceToNextPoll();
   const button = await screen.findByRole('button', {name: 'New listings'});
-  expect(screen.queryByText(/Baleno/)).toBeNull();
+  expect(screen.queryByText(/Baleno/)).not.toBeOnTheScreen();
 
   await userEvent.press(button);
 

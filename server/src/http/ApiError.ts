@@ -1,8 +1,9 @@
 import type {ErrorCode} from './errorCodes.js';
-import type {FieldError} from './errorSchemas.js';
+import type {FieldError, RowError} from './errorSchemas.js';
 
 interface ApiErrorDetails {
   fieldErrors?: Record<string, FieldError>;
+  rowErrors?: RowError[];
   retryAfterSeconds?: number;
   /** Logged for a 5xx error, and never sent to the client. */
   cause?: unknown;

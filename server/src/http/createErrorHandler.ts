@@ -22,7 +22,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       .status(status)
       .type('json')
       .set('Cache-Control', 'no-store')
-      .json({errorCode, message, fieldErrors: details.fieldErrors});
+      .json({
+        errorCode,
+        message,
+        fieldErrors: details.fieldErrors,
+        rowErrors: details.rowErrors,
+      });
   };
 }
 

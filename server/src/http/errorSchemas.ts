@@ -14,6 +14,14 @@ const fieldErrorSchema = z
   })
   .meta({id: 'FieldError'});
 
+const rowErrorSchema = z
+  .object({
+    rowNumber: z.int().describe('As a spreadsheet numbers it, from 1'),
+    column: z.string().nullable().describe('Null if the whole row is at fault'),
+    message: z.string(),
+  })
+  .meta({id: 'RowError'});
+
 export const errorResponseSchema = z
   .object({
     errorCode: z
@@ -21,7 +29,12 @@ export const errorResponseSchema = z
       .meta({id: 'ErrorCode'}),
     message: z.string(),
     fieldErrors: z.record(z.string(), fieldErrorSchema).optional(),
+    rowErrors: z
+      .array(rowErrorSchema)
+      .optional()
+      .describe('Set by a CSV import'),
   })
   .meta({id: 'ErrorResponse'});
 
 export type FieldError = z.infer<typeof fieldErrorSchema>;
+export type RowError = z.infer<typeof rowErrorSchema>;

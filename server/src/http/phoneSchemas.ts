@@ -3,8 +3,8 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js/max';
 import {z} from 'zod';
+import {toAsciiDigits} from '../toAsciiDigits.js';
 
-const DEVANAGARI_ZERO = 0x0966;
 const MOBILE_NUMBER_PATTERN = /^[6-9]\d{9}$/;
 
 /** An Indian mobile number as people type it, normalized to E.164. */
@@ -27,11 +27,7 @@ function createPhoneSchema(
     .string()
     .max(30)
     .transform((text, refinement) => {
-      const asciiText = text
-        .trim()
-        .replace(/[०-९]/g, digit =>
-          String(digit.charCodeAt(0) - DEVANAGARI_ZERO),
-        );
+      const asciiText = toAsciiDigits(text.trim());
       const phone = parsePhoneNumberFromString(asciiText, {
         defaultCountry: 'IN',
         extract: false,

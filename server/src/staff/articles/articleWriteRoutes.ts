@@ -4,6 +4,7 @@ import {articleKindSchema} from '../../articles/articleSchemas.js';
 import {prepareArticleContent} from '../../articles/prepareArticleContent.js';
 import {articles} from '../../db/schema/articles.js';
 import {models} from '../../db/schema/catalogue.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {createFieldError} from '../../http/ApiError.js';
 import {createTextSchema} from '../../http/fieldSchemas.js';
 import {assertMediaStored} from '../media/assertMediaStored.js';
@@ -61,9 +62,6 @@ export const articleWriteRoutes = createWriteRoutes(articleResource, {
       publishedAt: publishedAt === null ? null : new Date(publishedAt),
       updatedAt: context.clock.now(),
     };
-    await tx
-      .insert(articles)
-      .values(row)
-      .onConflictDoUpdate({target: articles.id, set: row});
+    await upsertRows(tx, articles, [row]);
   },
 });

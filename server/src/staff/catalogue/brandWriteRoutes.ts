@@ -4,6 +4,7 @@ import {vehicleTypeSchema} from '../../catalogue/catalogueSchemas.js';
 import {brands, models} from '../../db/schema/catalogue.js';
 import {dealers} from '../../db/schema/dealers.js';
 import {listings} from '../../db/schema/listings.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {createMediaUrlSchema} from '../../media/mediaUrls.js';
 import {assertMediaStored} from '../media/assertMediaStored.js';
 import {assertFieldUnused} from '../resources/assertFieldUnused.js';
@@ -36,10 +37,7 @@ export const brandWriteRoutes = createWriteRoutes(brandResource, {
     if (previousItem && previousItem.vehicleType !== values.vehicleType) {
       await assertFieldUnused(tx, 'vehicleType', listUsages(values.id));
     }
-    await tx
-      .insert(brands)
-      .values(values)
-      .onConflictDoUpdate({target: brands.id, set: values});
+    await upsertRows(tx, brands, [values]);
   },
   listUsages,
   uniqueIndex: {

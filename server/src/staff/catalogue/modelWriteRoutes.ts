@@ -11,6 +11,7 @@ import {
 } from '../../db/schema/catalogue.js';
 import {listings} from '../../db/schema/listings.js';
 import {reviews} from '../../db/schema/reviews.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {createFieldError} from '../../http/ApiError.js';
 import {assertMediaStored} from '../media/assertMediaStored.js';
 import {assertFieldUnused} from '../resources/assertFieldUnused.js';
@@ -44,10 +45,7 @@ export const modelWriteRoutes = createWriteRoutes(modelResource, {
       vehicleType: await loadVehicleType(tx, values),
       updatedAt: context.clock.now(),
     };
-    await tx
-      .insert(models)
-      .values(row)
-      .onConflictDoUpdate({target: models.id, set: row});
+    await upsertRows(tx, models, [row]);
     await replacePhotosAndColours(tx, values.id, values);
   },
   listUsages: id => [

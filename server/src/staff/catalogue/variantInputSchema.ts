@@ -10,6 +10,10 @@ import {
   priceSchema,
 } from '../staffFieldSchemas.js';
 
+export const engineCcSchema = z.int().min(40).max(10_000);
+export const motorKwSchema = z.number().min(0.1).max(999);
+export const lengthMmSchema = z.int().min(1_000).max(10_000);
+
 export const specSchema = z.object({
   label: nameSchema,
   value: createTextSchema(1, 200),
@@ -22,9 +26,9 @@ export const variantInputSchema = z.object({
   fuel: fuelSchema,
   transmission: transmissionSchema,
   exShowroomPrice: priceSchema,
-  engineCc: createOptionalSchema(z.int().min(40).max(10_000)),
-  motorKw: createOptionalSchema(z.number().min(0.1).max(2_000)),
-  lengthMm: createOptionalSchema(z.int().min(1_000).max(10_000)),
+  engineCc: createOptionalSchema(engineCcSchema),
+  motorKw: createOptionalSchema(motorKwSchema),
+  lengthMm: createOptionalSchema(lengthMmSchema),
   seatCount: createOptionalSchema(z.int().min(1).max(20)),
   mileageKmpl: createOptionalSchema(z.number().min(1).max(200)),
   rangeKm: createOptionalSchema(z.int().min(1).max(2_000)),

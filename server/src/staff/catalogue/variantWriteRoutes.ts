@@ -2,6 +2,7 @@ import {eq} from 'drizzle-orm';
 import {bookings} from '../../db/schema/bookings.js';
 import {models, variants} from '../../db/schema/catalogue.js';
 import {listings} from '../../db/schema/listings.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {createFieldError} from '../../http/ApiError.js';
 import {assertFieldUnused} from '../resources/assertFieldUnused.js';
 import {createWriteRoutes} from '../resources/createWriteRoutes.js';
@@ -28,10 +29,7 @@ export const variantWriteRoutes = createWriteRoutes(variantResource, {
     if (rowCount === 0) {
       throw createFieldError('modelId', 'NOT_FOUND', 'No model has this id');
     }
-    await tx
-      .insert(variants)
-      .values(values)
-      .onConflictDoUpdate({target: variants.id, set: values});
+    await upsertRows(tx, variants, [values]);
   },
   listUsages,
   uniqueIndex: {

@@ -3,6 +3,7 @@ import type {Transaction} from '../../db/database.js';
 import {getViolatedConstraint} from '../../db/databaseErrors.js';
 import {chargeRules} from '../../db/schema/chargeRules.js';
 import {cities} from '../../db/schema/cities.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {ApiError, createFieldError} from '../../http/ApiError.js';
 import {createWriteRoutes} from '../resources/createWriteRoutes.js';
 import {expectedVersionSchema} from '../staffFieldSchemas.js';
@@ -33,11 +34,7 @@ export const chargeRuleWriteRoutes = createWriteRoutes(chargeRuleResource, {
   getLabel: describeRule,
   async saveRecord(tx, values) {
     await assertStateExists(tx, values.stateCode);
-    await tx
-      .insert(chargeRules)
-      .values(values)
-      .onConflictDoUpdate({target: chargeRules.id, set: values})
-      .catch(reportCheckViolation);
+    await upsertRows(tx, chargeRules, [values]).catch(reportCheckViolation);
     await assertUnambiguous(tx, values);
   },
 });

@@ -4,6 +4,7 @@ import {bookings} from '../../db/schema/bookings.js';
 import {brands} from '../../db/schema/catalogue.js';
 import {dealers} from '../../db/schema/dealers.js';
 import {enquiries} from '../../db/schema/enquiries.js';
+import {upsertRows} from '../../db/upsertRows.js';
 import {createFieldError} from '../../http/ApiError.js';
 import {createWriteRoutes} from '../resources/createWriteRoutes.js';
 import {expectedVersionSchema} from '../staffFieldSchemas.js';
@@ -30,10 +31,7 @@ export const dealerWriteRoutes = createWriteRoutes(dealerResource, {
         `Each must be a ${vehicleType} brand`,
       );
     }
-    await tx
-      .insert(dealers)
-      .values(values)
-      .onConflictDoUpdate({target: dealers.id, set: values});
+    await upsertRows(tx, dealers, [values]);
   },
   listUsages: id => [
     {name: 'bookings', table: bookings, condition: eq(bookings.dealerId, id)},

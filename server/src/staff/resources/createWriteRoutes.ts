@@ -19,7 +19,10 @@ type VersionedItem = Record<string, unknown> & {version: number};
 export function createWriteRoutes<
   Item extends VersionedItem,
   Input extends object,
->(resource: Resource<Item>, writer: ResourceWriter<Item, Input>): Route[] {
+>(
+  resource: Resource<Item>,
+  writer: ResourceWriter<NoInfer<Item>, Input>,
+): Route[] {
   const path = `/staff/${resource.name}`;
   return [
     defineRoute({

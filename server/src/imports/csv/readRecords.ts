@@ -1,0 +1,99 @@
+import {CsvError, parse} from 'csv-parse/sync';
+import {createFieldError} from '../../http/ApiError.js';
+import {createImportError} from '../createImportError.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 30;
+const MAX_ROW_COUNT = 20_000;
+const MAX_ROW_BYTES = 100_000;
+
+/**
+ * Splits `content` into trimmed cells, one record for each spreadsheet row. The header
+ * is the row with the most known headings, and it decides the delimiter.
+ */
+export function readRecords(
+  content: Buffer,
+  isKnownHeading: (text: string) => boolean,
+): {records: string[][]; headerIndex: number} {
+  const [header] = DELIMITERS.flatMap(delimiter =>
+    parseRecords(content, delimiter, HEADER_SEARCH_ROW_COUNT).records.map(
+      (cells, index) => ({
+        delimiter,
+        index,
+        headingCount: cells.filter(isKnownHeading).length,
+      }),
+    ),
+  ).sort((left, right) => right.headingCount - left.headingCount);
+  if (!header || header.headingCount < 2) {
+    throw createFieldError(
+      'body',
+      'INVALID',
+      `No header row was found in the first ${HEADER_SEARCH_ROW_COUNT} rows. Use the template's headings, and save the file as CSV UTF-8`,
+    );
+  }
+
+  const lastRowNumber = header.index + 1 + MAX_ROW_COUNT;
+  const {records, isMalformed} = parseRecords(
+    content,
+    header.delimiter,
+    lastRowNumber + 1,
+  );
+  if (isMalformed || records.length > lastRowNumber) {
+    throw createImportError([
+      isMalformed
+        ? {
+            rowNumber: records.length + 1,
+            column: null,
+            message: `A quotation mark is not closed, or the row is longer than ${MAX_ROW_BYTES} bytes`,
+          }
+        : {
+            rowNumber: records.length,
+            column: null,
+            message: `A file can have ${MAX_ROW_COUNT} rows at most. Split it`,
+          },
+    ]);
+  }
+  return {records, headerIndex: header.index};
+}
+
+/** If `isMalformed` is set, `records` holds the rows before the malformed one. */
+function parseRecords(
+  content: Buffer,
+  delimiter: string,
+  maxRecordCount: number,
+): {records: string[][]; isMalformed: boolean} {
+  const records: string[][] = [];
+  try {
+    parse(content, {
+      bom: true,
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      max_record_size: MAX_ROW_BYTES,
+      to: maxRecordCount,
+      on_record(cells: string[]) {
+        records.push(cells.map(normalizeCell));
+        return null;
+      },
+    });
+    return {records, isMalformed: false};
+  } catch (error) {
+    if (error instanceof CsvError) {
+      return {records, isMalformed: true};
+    }
+    throw error;
+  }
+}
+
+/** Also removes the markers that make a spreadsheet keep a number as text. */
+function normalizeCell(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u200B\u200E\u200F\u2060]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^="([^"]*)"$/, '$1')
+    .replace(/^'(?=[+\d][\d .-]*$)/, '');
+}

@@ -1,0 +1,7 @@
+const DEVANAGARI_ZERO = 0x0966;
+
+export function toAsciiDigits(text: string): string {
+  return text.replace(/[०-९]/g, digit =>
+    String(digit.charCodeAt(0) - DEVANAGARI_ZERO),
+  );
+}

@@ -2,6 +2,9 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {SelectField} from '../../src/components/SelectField';
 import {renderComponent} from './renderComponent';
 
+// The option list renders further rows from a timer, outside act().
+jest.useFakeTimers();
+
 function openBrandField() {
   const onChange = jest.fn();
   const options = [

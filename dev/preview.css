@@ -40,7 +40,7 @@ body,
 
 /* A browser scrolls hidden overflow to reveal a field that is focused while its sheet slides in. */
 #root div:has([role='dialog']) {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 /* Phones draw no scrollbar gutter and no focus ring around a text field. */

@@ -6,7 +6,8 @@ import {Card} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {Icon, type IconName} from '../../components/Icon';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useExternalLink} from '../../hooks/useExternalLink';
+import {useCallLink} from '../../hooks/useCallLink';
+import {useExternalLink, type ExternalLink} from '../../hooks/useExternalLink';
 import {spacing} from '../../theme/metrics';
 
 /** At normal text size, two cards fit side by side on a 360 dp phone. */
@@ -16,14 +17,11 @@ interface HelplineCardProps {
   icon: IconName;
   title: string;
   caption: string;
-  url: string;
-  phone: string;
-  missingAppTitle: string;
+  link: ExternalLink;
 }
 
 /** Each card is hidden until the operator has set its number. */
 export function HelplineCards() {
-  const {t} = useTranslation();
   const {data} = useCachedQuery(settingsApi.endpoints.getSettings, undefined);
   const {helplinePhone, helplineHours, messagingPhone} = data ?? {};
 
@@ -33,50 +31,50 @@ export function HelplineCards() {
   return (
     <View style={styles.cards}>
       {helplinePhone ? (
-        <HelplineCard
-          icon="call"
-          title={t('account.helpline.call')}
-          caption={helplineHours || t('account.helpline.callCaption')}
-          url={`tel:${helplinePhone}`}
-          phone={helplinePhone}
-          missingAppTitle={t('dealers.cannotCall')}
-        />
+        <CallCard phone={helplinePhone} hours={helplineHours} />
       ) : null}
-      {messagingPhone ? (
-        <HelplineCard
-          icon="chat"
-          title={t('account.helpline.message')}
-          caption={t('account.helpline.messageCaption')}
-          url={createWhatsAppUrl(
-            messagingPhone,
-            t('account.helpline.prefilledMessage'),
-          )}
-          phone={messagingPhone}
-          missingAppTitle={t('account.helpline.noWhatsApp')}
-        />
-      ) : null}
+      {messagingPhone ? <WhatsAppCard phone={messagingPhone} /> : null}
     </View>
   );
 }
 
-function HelplineCard({
-  icon,
-  title,
-  caption,
-  url,
-  phone,
-  missingAppTitle,
-}: HelplineCardProps) {
+function CallCard({phone, hours}: {phone: string; hours?: string | null}) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
-  const {openLink, fallbackDialogProps} = useExternalLink({
-    url,
+  const link = useCallLink(phone);
+  return (
+    <HelplineCard
+      icon="call"
+      title={t('account.helpline.call')}
+      caption={hours || t('account.helpline.callCaption')}
+      link={link}
+    />
+  );
+}
+
+function WhatsAppCard({phone}: {phone: string}) {
+  const {t} = useTranslation();
+  const text = encodeURIComponent(t('account.helpline.prefilledMessage'));
+  const link = {
+    url: `whatsapp://send?phone=${phone.replace('+', '')}&text=${text}`,
     fallback: {
-      title: missingAppTitle,
+      title: t('account.helpline.noWhatsApp'),
       text: phone,
       copyLabel: t('dealers.copyNumber'),
     },
-  });
+  };
+  return (
+    <HelplineCard
+      icon="chat"
+      title={t('account.helpline.message')}
+      caption={t('account.helpline.messageCaption')}
+      link={link}
+    />
+  );
+}
+
+function HelplineCard({icon, title, caption, link}: HelplineCardProps) {
+  const {fontScale} = useWindowDimensions();
+  const {openLink, fallbackDialogProps} = useExternalLink(link);
 
   return (
     <>
@@ -88,18 +86,23 @@ function HelplineCard({
         <Icon name={icon} color="accent" />
         <View style={styles.text}>
           <AppText weight="semiBold">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
+          <View style={styles.caption}>
+            {/* Hours such as "Mon–Sat, 9 am – 7 pm" wrap at the comma. */}
+            {caption.split(/(?<=,) /).map((phrase, phraseIndex) => (
+              <AppText
+                key={phraseIndex}
+                variant="caption"
+                color="textSecondary"
+                style={styles.phrase}>
+                {phrase}
+              </AppText>
+            ))}
+          </View>
         </View>
       </Card>
       <ConfirmDialog {...fallbackDialogProps} />
     </>
   );
-}
-
-function createWhatsAppUrl(phone: string, message: string): string {
-  return `whatsapp://send?phone=${phone.replace('+', '')}&text=${encodeURIComponent(message)}`;
 }
 
 const styles = StyleSheet.create({
@@ -112,4 +115,6 @@ const styles = StyleSheet.create({
     minHeight: 66,
   },
   text: {flex: 1},
+  caption: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
+  phrase: {flexShrink: 1},
 });

@@ -109,7 +109,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
-    marginTop: spacing.xs,
+    marginTop: spacing.md,
   },
-  links: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
 });

@@ -77,8 +77,8 @@ export const account = {
   },
   legal: {
     disclaimer: 'Disclaimer',
-    terms: 'Terms',
-    privacy: 'Privacy',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
     termsAndPrivacy: 'Terms and Privacy',
     errorTitle: "Couldn't load this page",
     grievanceContact: 'Complaints and grievances',

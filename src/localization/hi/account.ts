@@ -79,8 +79,8 @@ export const account: Translation<typeof english> = {
   },
   legal: {
     disclaimer: 'अस्वीकरण',
-    terms: 'शर्तें',
-    privacy: 'प्राइवेसी',
+    terms: 'इस्तेमाल की शर्तें',
+    privacy: 'प्राइवेसी नीति',
     termsAndPrivacy: 'शर्तें और प्राइवेसी',
     errorTitle: 'यह पेज लोड नहीं हो सका',
     grievanceContact: 'शिकायत के लिए संपर्क',

@@ -1,24 +1,15 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {AccountHeader} from '../../../src/features/account/AccountHeader';
-import {AccountMenuRows} from '../../../src/features/account/AccountMenuRows';
 import {buildSession} from '../../factories/accounts';
 import {createSignedInDevice} from '../../support/createSignedInDevice';
+import {renderApp} from '../../support/renderApp';
 import {startFakeApi} from '../../support/startFakeApi';
-import {renderWithServices} from './renderWithServices';
 
 const session = buildSession();
 
 async function renderAccountSection() {
   const api = await startFakeApi({'GET /me': session.user});
   const device = createSignedInDevice(session);
-  renderWithServices(
-    <>
-      <AccountHeader />
-      <AccountMenuRows />
-    </>,
-    api,
-    device,
-  );
+  await renderApp({api, device, path: 'more'});
   await screen.findByText(session.user.displayName);
   return {api, device};
 }

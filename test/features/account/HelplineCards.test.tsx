@@ -1,9 +1,8 @@
 import {screen, userEvent} from '@testing-library/react-native';
-import {HelplineCards} from '../../../src/features/account/HelplineCards';
 import {buildAppSettings} from '../../factories/accounts';
 import {createFakeDevice} from '../../fakes/createFakeDevice';
+import {renderApp} from '../../support/renderApp';
 import {startFakeApi} from '../../support/startFakeApi';
-import {renderWithServices} from './renderWithServices';
 
 const NUMBERS = {
   helplinePhone: '+912000001800',
@@ -13,7 +12,7 @@ const NUMBERS = {
 async function renderCards(numbers: object = NUMBERS) {
   const api = await startFakeApi({'GET /settings': buildAppSettings(numbers)});
   const device = createFakeDevice();
-  renderWithServices(<HelplineCards />, api, device);
+  await renderApp({api, device, path: 'more'});
   return device;
 }
 

@@ -168,7 +168,7 @@ test('shows the privacy text without losing the typed number', async () => {
   await openSheet({'GET /settings': buildAppSettings()});
   await userEvent.paste(screen.getByLabelText('Your mobile number'), PHONE);
 
-  await pressButton('Privacy');
+  await pressButton('Privacy policy');
 
   expect(await screen.findByText('What we store')).toBeOnTheScreen();
   expect(

@@ -11,7 +11,7 @@ test('switches from the terms to the privacy text', async () => {
   await renderApp({api: await startSettingsApi(), path: 'legal/terms'});
   await screen.findByRole('heading', {name: 'Selling'});
 
-  await userEvent.press(screen.getByRole('tab', {name: 'Privacy'}));
+  await userEvent.press(screen.getByRole('tab', {name: 'Privacy policy'}));
 
   expect(
     screen.getByRole('heading', {name: 'What we store'}),

@@ -54,7 +54,6 @@ export const listings = {
     unnamedSeller: 'Seller',
     phoneVerified: 'Phone verified',
     memberSince: 'On Pahiya since {{month}}',
-    emi: 'Work out the EMI',
     model: '{{name}} specs and reviews',
     safetyTitle: 'Buy safely',
     safetyMessage:

@@ -56,7 +56,6 @@ export const listings: Translation<typeof english> = {
     unnamedSeller: 'विक्रेता',
     phoneVerified: 'फ़ोन वेरिफ़ाइड',
     memberSince: '{{month}} से Pahiya पर',
-    emi: 'EMI निकालें',
     model: '{{name}} के स्पेसिफ़िकेशन और रिव्यू',
     safetyTitle: 'सावधानी से ख़रीदें',
     safetyMessage:

@@ -5,6 +5,7 @@ import {AppText} from '../../../components/AppText';
 import {MenuRow} from '../../../components/MenuRow';
 import {formatListingTitle} from '../../../domain/formatListingTitle';
 import {spacing} from '../../../theme/metrics';
+import {EmiRow} from '../../emi/EmiRow';
 import type {ListingProps} from './ListingProps';
 import {NoticeCard} from './NoticeCard';
 import {SellerRow} from './SellerRow';
@@ -31,31 +32,23 @@ export function ListingInformation({listing}: ListingProps) {
       <SellerRow listing={listing} />
       {canBuy && (
         <>
+          <EmiRow
+            price={listing.price}
+            vehicleName={formatListingTitle(listing)}
+          />
           <NoticeCard
             icon="verified-user"
             color="accent"
             title={t('listings.detail.safetyTitle')}
             message={t('listings.detail.safetyMessage')}
           />
-          <View>
+          {modelId ? (
             <MenuRow
-              icon="calculate"
-              label={t('listings.detail.emi')}
-              onPress={() =>
-                navigation.navigate('Emi', {
-                  price: listing.price,
-                  vehicleName: formatListingTitle(listing),
-                })
-              }
+              icon="list-alt"
+              label={t('listings.detail.model', {name: listing.modelName})}
+              onPress={() => navigation.navigate('ModelDetail', {modelId})}
             />
-            {modelId ? (
-              <MenuRow
-                icon="list-alt"
-                label={t('listings.detail.model', {name: listing.modelName})}
-                onPress={() => navigation.navigate('ModelDetail', {modelId})}
-              />
-            ) : null}
-          </View>
+          ) : null}
         </>
       )}
     </>

@@ -8,7 +8,11 @@ const FRAUD_PREVIEW = /army officer/;
 
 export const scenes: Scenes = {
   'inbox-buyer': context => openInbox(context, 'buyer'),
-  'inbox-seller': context => openInbox(context, 'seller'),
+  'inbox-seller': async context => {
+    await openInbox(context, 'seller');
+    await context.page.getByText('Karthik Rao').first().waitFor();
+    await context.page.getByRole('progressbar').waitFor({state: 'hidden'});
+  },
   'inbox-guest': ({app}) => app.openPath('/inbox'),
   'inbox-empty': async context => {
     await context.app.stubResponse('/enquiries', {items: [], nextCursor: null});

@@ -83,8 +83,6 @@ export function Inbox({listingId, onBack}: InboxProps) {
           <PagedList
             key={filter}
             list={{...enquiries, data: groups}}
-            // A group that moves to the top must come into view, not push the list down.
-            maintainVisibleContentPosition={{disabled: true}}
             renderItem={({item}) => (
               <EnquiryGroupCard
                 group={item}

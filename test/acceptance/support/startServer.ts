@@ -6,6 +6,7 @@ import {startApiServer} from '../../../dev/runner/startApiServer';
 export default async function startServer() {
   globalThis.apiServer = await startApiServer({isScratch: true, isEmpty: true});
   process.env.API_URL = globalThis.apiServer.url;
+  process.env.DATABASE_NAME = globalThis.apiServer.databaseName;
   const editor = await createSession(
     process.env.API_URL,
     testPhoneNumbers.editor,

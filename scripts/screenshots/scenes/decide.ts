@@ -49,7 +49,6 @@ async function compareCars(
 }
 
 export const scenes: Scenes = {
-  'model-actions': context => openModel(context, 'creta'),
   'quote-no-city': context => openQuote(context),
   quote: context => openQuote(context, 'Pune'),
   'quote-range': context => openQuote(context, 'Patna'),

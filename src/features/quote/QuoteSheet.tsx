@@ -63,13 +63,16 @@ export function QuoteSheet({
         onClose={onClose}
         footer={
           cityId ? (
-            <Button
-              label={t('model.actions.booking')}
-              onPress={() => {
-                onClose();
-                onBookingPress(variant.id);
-              }}
-            />
+            <View style={styles.footer}>
+              <Disclaimer isEstimate />
+              <Button
+                label={t('model.actions.booking')}
+                onPress={() => {
+                  onClose();
+                  onBookingPress(variant.id);
+                }}
+              />
+            </View>
           ) : (
             <Button label={t('quote.chooseCity')} onPress={openCityPicker} />
           )
@@ -112,7 +115,6 @@ export function QuoteSheet({
               value={hasLoan}
               onChange={setHasLoan}
             />
-            <Disclaimer isEstimate />
           </View>
         ) : (
           <CityPrompt
@@ -134,6 +136,7 @@ export function QuoteSheet({
 const styles = StyleSheet.create({
   fields: {flexDirection: 'row', gap: spacing.sm},
   field: {flex: 1},
+  footer: {gap: spacing.xs},
   result: {gap: spacing.sm},
   breakdown: {borderRadius: radii.card, overflow: 'hidden'},
 });

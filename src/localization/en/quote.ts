@@ -38,9 +38,9 @@ export const quote = {
       "Some charges depend on an engine, motor or length figure that we don't have for this variant yet.",
   },
   checkedOn: 'Rates checked on {{date}}',
-  approximateNote: '≈ means approximate.',
+  approximateNote: '≈ is approximate.',
   exclusionsNote:
-    'You can often pay less for insurance. Dealer handling and accessories are not included.',
+    'Insurance often costs less. Dealer handling and accessories are extra.',
   loan: 'Buying with a loan',
   loanDescription: "Adds the RTO's hypothecation fee",
 } as const;

@@ -16,8 +16,10 @@ interface VariantCaptionProps {
 export function VariantCaption({variant, onPress}: VariantCaptionProps) {
   const {t} = useTranslation();
   const {formatShortRupees} = useFormat();
+  const price = formatShortRupees(variant.exShowroomPrice);
   return (
     <Touchable
+      aria-label={`${variant.model.name} ${variant.name}, ${price}`}
       accessibilityHint={t('compare.switchVariant')}
       onPress={onPress}
       style={compareStyles.cardBottom}>
@@ -39,7 +41,7 @@ export function VariantCaption({variant, onPress}: VariantCaptionProps) {
         weight="semiBold"
         color="accent"
         style={styles.price}>
-        {formatShortRupees(variant.exShowroomPrice)}
+        {price}
       </AppText>
     </Touchable>
   );

@@ -40,6 +40,7 @@ async function compareCars(
   for (const name of names) {
     await openPicker(context);
     await page.getByRole('searchbox').fill(name);
+    await page.getByText(t('compare.popularCars')).waitFor({state: 'detached'});
     await pressButton(context, name);
     await page.getByRole('radio').first().click();
     await page

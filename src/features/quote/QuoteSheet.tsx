@@ -14,6 +14,7 @@ import {useCachedQuery} from '../../hooks/useCachedQuery';
 import {useCityName} from '../../hooks/useCityName';
 import {citySelected} from '../../store/preferencesSlice';
 import {useAppDispatch, useAppSelector} from '../../store/storeHooks';
+import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/metrics';
 import {CityPickerSheet} from '../cities/CityPickerSheet';
 import {EmiRow} from '../emi/EmiRow';
@@ -93,22 +94,24 @@ export function QuoteSheet({
         </View>
         {cityId ? (
           <View style={styles.result}>
-            <View style={styles.breakdown}>
-              {query.data && <QueryOfflineBanner query={query} />}
-              <QueryContent
-                query={query}
-                skeleton={<QuoteSkeleton />}
-                errorTitle={t('quote.errorTitle')}>
-                {quote => <QuoteBreakdown quote={quote} />}
-              </QueryContent>
-            </View>
-            {query.data && (
-              <EmiRow
-                {...getEmiPrefill(query.data)}
-                vehicleName={`${model.brandName} ${model.name} ${variant.name}`}
-                onNavigate={onClose}
-              />
-            )}
+            <QueryContent
+              query={query}
+              skeleton={<QuoteSkeleton />}
+              errorTitle={t('quote.errorTitle')}>
+              {quote => (
+                <>
+                  <View style={styles.breakdown}>
+                    <QueryOfflineBanner query={query} />
+                    <QuoteBreakdown quote={quote} />
+                  </View>
+                  <EmiRow
+                    {...getEmiPrefill(quote)}
+                    vehicleName={`${model.brandName} ${model.name} ${variant.name}`}
+                    onNavigate={onClose}
+                  />
+                </>
+              )}
+            </QueryContent>
             <ToggleRow
               label={t('quote.loan')}
               description={t('quote.loanDescription')}
@@ -136,7 +139,11 @@ export function QuoteSheet({
 const styles = StyleSheet.create({
   fields: {flexDirection: 'row', gap: spacing.sm},
   field: {flex: 1},
-  footer: {gap: spacing.xs},
+  footer: {gap: spacing.sm},
   result: {gap: spacing.sm},
-  breakdown: {borderRadius: radii.card, overflow: 'hidden'},
+  breakdown: {
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
 });

@@ -8,7 +8,7 @@ import {CollapsibleSection} from '../../components/CollapsibleSection';
 import {Disclaimer} from '../../components/Disclaimer';
 import {ToggleRow} from '../../components/ToggleRow';
 import {alignSpecs} from '../../domain/alignSpecs';
-import {formatRupees} from '../../domain/formatRupees';
+import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/metrics';
 import {ComparisonRow} from './ComparisonRow';
 
@@ -20,9 +20,14 @@ interface ComparisonTableProps {
 
 export function ComparisonTable({variants}: ComparisonTableProps) {
   const {t} = useTranslation();
+  const {formatShortRupees} = useFormat();
   const [isDifferencesOnly, setIsDifferencesOnly] = useState(false);
   const columnNames = variants.map(({model, name}) => `${model.name} ${name}`);
-  const groups = alignSpecs(variants.map(variant => getSpecs(t, variant)))
+  const groups = alignSpecs(
+    variants.map(variant =>
+      getSpecs(t, variant, formatShortRupees(variant.exShowroomPrice)),
+    ),
+  )
     .map(({name, rows}) => ({
       name,
       rows: rows.filter(row => row.isDifferent || !isDifferencesOnly),
@@ -58,10 +63,14 @@ export function ComparisonTable({variants}: ComparisonTableProps) {
 }
 
 /** Puts the variant's typed fields ahead of the editor's free-form specs. */
-function getSpecs(t: TFunction, variant: Variant): Variant['specs'] {
+function getSpecs(
+  t: TFunction,
+  variant: Variant,
+  priceText: string,
+): Variant['specs'] {
   const {editorRating} = variant.model;
   const facts: {label: string; value: string}[] = [
-    {label: t('compare.price'), value: formatRupees(variant.exShowroomPrice)},
+    {label: t('compare.price'), value: priceText},
     {label: t('compare.fuel'), value: t(`vehicle.fuel.${variant.fuel}`)},
     {
       label: t('compare.transmission'),

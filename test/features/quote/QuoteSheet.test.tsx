@@ -2,6 +2,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {buildModelDetail, buildVariant} from '../../factories/catalogue';
 import {buildLineItem, buildQuote} from '../../factories/quotes';
 import {closeApp, renderApp} from '../../support/renderApp';
+import {pressButton} from '../../support/sellForm';
 import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
 const QUOTE_ROUTE = 'GET /variants/creta-e/quote';
@@ -12,10 +13,6 @@ const RANGE_QUOTE = buildQuote({
   onRoadRange: {min: 1_200_000, max: 1_400_000, reason: 'missingTaxRule'},
   lineItems: [buildLineItem('roadTax', null)],
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openModel(quote: unknown = buildQuote()) {
   const api = await startFakeApi({

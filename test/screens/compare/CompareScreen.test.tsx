@@ -6,6 +6,7 @@ import {
   buildVariant,
 } from '../../factories/catalogue';
 import {closeApp, renderApp} from '../../support/renderApp';
+import {pressButton} from '../../support/sellForm';
 import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
 const VARIANTS = [
@@ -31,10 +32,6 @@ function startCatalogueApi(routes = {}) {
     'GET /variants': createVariantsHandler(),
     ...routes,
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function findColumn(variantName: string) {

@@ -26,7 +26,6 @@ export const scenes: Scenes = {
     await page.getByLabel(t('news.save.add')).nth(1).click();
     await page.getByText(t('news.save.saved')).waitFor();
     await app.goOffline();
-    await app.openPath('/news?kind=review');
   },
   loading: async ({app}) => {
     await app.stallRequests('/articles');

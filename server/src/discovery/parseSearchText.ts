@@ -1,4 +1,5 @@
-const DEVANAGARI_ZERO = 0x966;
+import {toAsciiDigits} from '../toAsciiDigits.js';
+
 const YEAR_PATTERN = /^(19[89]|20\d)\d$/;
 const MAX_WORD_COUNT = 12;
 
@@ -21,10 +22,9 @@ export function parseSearchText(text: string): SearchText {
 /** Returns lower-case words with ASCII digits and no punctuation. */
 export function splitWords(text: string): string[] {
   return (
-    text
+    toAsciiDigits(text)
       .normalize('NFKC')
       .toLowerCase()
-      .replace(/[०-९]/g, digit => String(digit.charCodeAt(0) - DEVANAGARI_ZERO))
       .match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? []
   );
 }

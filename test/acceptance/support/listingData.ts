@@ -1,11 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
-import path from 'node:path';
 import type {AxiosInstance} from 'axios';
 import type {Schemas} from '../../../src/api/apiTypes';
 import {getEditorClient} from './getEditorClient';
-
-const PHOTO_PATH = path.join(__dirname, '../../fakes/fixtures/photo.jpg');
+import {uploadPhoto} from './uploadPhoto';
 
 type ListingValues = Partial<Schemas['CreateListingRequest']>;
 
@@ -27,7 +24,7 @@ export async function createPendingListing(
     owners: 1,
     city: 'pune',
     price: 485_000,
-    photoUrls: [await uploadPhoto(sellerClient)],
+    photoUrls: [await uploadPhoto(sellerClient, '/media')],
     ...values,
   });
   return data;
@@ -44,15 +41,4 @@ export async function createLiveListing(
   });
   const {data} = await sellerClient.get(`/listings/${id}`);
   return data;
-}
-
-async function uploadPhoto(client: AxiosInstance): Promise<string> {
-  const bytes = new Uint8Array(await readFile(PHOTO_PATH));
-  const formData = new FormData();
-  formData.append(
-    'photo',
-    new File([bytes], 'photo.jpg', {type: 'image/jpeg'}),
-  );
-  const {data} = await client.post('/media', formData);
-  return data.url;
 }

@@ -35,7 +35,8 @@ export function CatalogueField({
   const selectedValue = choice && (choice.id ?? UNLISTED_VALUE);
   const isNameTyped = selectedValue === UNLISTED_VALUE;
   const isLoading = !entries && query.isFetching;
-  const hasLoadFailed = !entries && !isLoading && query.error !== undefined;
+  const isRetryOffered =
+    !entries && !isLoading && !isNameTyped && query.error !== undefined;
   const idlePlaceholder = nameInput ? 'common.select' : 'sell.optional';
 
   function selectValue(value: string): void {
@@ -55,7 +56,7 @@ export function CatalogueField({
       <SelectField
         label={label}
         error={isNameTyped ? undefined : error}
-        hint={hasLoadFailed ? t('sell.listFailed') : undefined}
+        hint={isRetryOffered ? t('sell.listFailed') : undefined}
         options={availableEntries.map(({id, name}) => ({
           value: id,
           label: name,
@@ -70,7 +71,7 @@ export function CatalogueField({
         isSearchable={availableEntries.length >= MIN_SEARCHABLE_COUNT}
         isDisabled={isDisabled}
       />
-      {hasLoadFailed && (
+      {isRetryOffered && (
         <TextLink
           icon="refresh"
           label={t('common.retry')}

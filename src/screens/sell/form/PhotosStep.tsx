@@ -29,13 +29,6 @@ export function PhotosStep({
     <>
       <DetailsSummary onEdit={onEditDetails} />
       <PhotosField selection={selection} uploads={uploads} />
-      <TextField
-        {...description}
-        multiline
-        maxLength={LISTING_LIMITS.description.maxLength}
-        placeholder={t('sell.placeholders.description')}
-        onChangeText={onChange}
-      />
       <ChoiceChips
         {...contactPreference}
         hint={t(`sell.contact.${contactPreference.value}.hint`)}
@@ -43,6 +36,13 @@ export function PhotosStep({
           value,
           label: t(`sell.contact.${value}.label`),
         }))}
+      />
+      <TextField
+        {...description}
+        multiline
+        maxLength={LISTING_LIMITS.description.maxLength}
+        placeholder={t('sell.placeholders.description')}
+        onChangeText={onChange}
       />
     </>
   );

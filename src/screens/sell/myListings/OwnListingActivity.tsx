@@ -6,33 +6,31 @@ import {AppText} from '../../../components/AppText';
 import {TextLink} from '../../../components/TextLink';
 import {formatIndianNumber} from '../../../domain/formatIndianNumber';
 import {countCalendarDays} from '../../../domain/indiaCalendar';
+import {useIsCompactList} from '../../../hooks/useIsCompactList';
 import {spacing} from '../../../theme/metrics';
 
-/** What the status means for the seller, then the views, enquiries and days left. */
-export function OwnListingActivity({
-  listing,
-}: {
+interface OwnListingActivityProps {
   listing: Schemas['OwnListing'];
-}) {
+}
+
+/** What the status means for the seller, then the views, enquiries and days left. */
+export function OwnListingActivity({listing}: OwnListingActivityProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, status, views, enquiryCount, expiresAt, postedAt} = listing;
-  const note =
+  const isCompact = useIsCompactList();
+  const daysLeft = useDaysLeftLabel(listing);
+  const {id, status, views, enquiryCount, postedAt} = listing;
+  const statusNote =
     status === 'pending' || status === 'expired'
       ? t(`sell.mine.note.${status}`)
       : listing.rejectionReason;
-  const dayCount =
-    status === 'live' && expiresAt
-      ? countCalendarDays(Date.now(), expiresAt)
-      : null;
+  // A compact card has no room for the days left beside the counts.
+  const note = statusNote ?? (isCompact ? daysLeft : null);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, postedAt === null && styles.noteOnly]}>
       {note ? (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={[styles.note, postedAt === null && styles.lastLine]}>
+        <AppText variant="caption" color="textSecondary" style={styles.note}>
           {note}
         </AppText>
       ) : null}
@@ -50,12 +48,9 @@ export function OwnListingActivity({
             label={t('sell.mine.enquiries', {count: enquiryCount})}
             onPress={() => navigation.navigate('Inbox', {listingId: id})}
           />
-          {dayCount !== null && (
+          {daysLeft !== null && !isCompact && (
             <AppText variant="caption" color="textSecondary">
-              {'· '}
-              {dayCount > 0
-                ? t('sell.mine.daysLeft', {count: dayCount})
-                : t('sell.mine.endsToday')}
+              · {daysLeft}
             </AppText>
           )}
         </View>
@@ -64,10 +59,24 @@ export function OwnListingActivity({
   );
 }
 
+function useDaysLeftLabel({
+  status,
+  expiresAt,
+}: Schemas['OwnListing']): string | null {
+  const {t} = useTranslation();
+  if (status !== 'live' || !expiresAt) {
+    return null;
+  }
+  const count = countCalendarDays(Date.now(), expiresAt);
+  return count > 0
+    ? t('sell.mine.daysLeft', {count})
+    : t('sell.mine.endsToday');
+}
+
 const styles = StyleSheet.create({
   container: {paddingHorizontal: 2},
+  noteOnly: {paddingBottom: spacing.sm},
   note: {paddingTop: spacing.sm},
-  lastLine: {paddingBottom: spacing.sm},
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -54,7 +54,10 @@ export function PhotoTile({
           {hasFailed && (
             <View style={[styles.overlay, styles.failure]}>
               <Icon name="refresh" size={22} color="danger" />
-              <AppText variant="label" weight="semiBold">
+              <AppText
+                variant="label"
+                weight="semiBold"
+                style={styles.retryLabel}>
                 {t('common.retry')}
               </AppText>
             </View>
@@ -99,6 +102,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   failure: {backgroundColor: colors.overlay},
+  retryLabel: {paddingHorizontal: spacing.xs, textAlign: 'center'},
   coverBadge: {position: 'absolute', top: spacing.xs, left: spacing.xs},
   progress: {
     position: 'absolute',

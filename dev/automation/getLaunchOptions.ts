@@ -10,5 +10,9 @@ export function getLaunchOptions(): LaunchOptions {
       'chromium is not on PATH. Install it, or set CHROMIUM_PATH to the executable of Chromium or Chrome.',
     );
   }
-  return {executablePath};
+  // Otherwise each page also starts a renderer for the address bar's popup.
+  return {
+    executablePath,
+    args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+  };
 }

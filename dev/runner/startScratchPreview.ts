@@ -1,20 +1,45 @@
+import {copyFile, mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {RunningServer} from './RunningServer';
 
-/** Serves the preview on a free port, without file watching, for automation. */
+const SERVICE_WORKER_NAME = 'fileServiceWorker.js';
+
+/**
+ * Serves the preview on a free port for automation. It is bundled first, because a
+ * page then loads several times faster than from the development server.
+ */
 export async function startScratchPreview(
   apiUrl: string,
 ): Promise<RunningServer> {
-  const {createServer} = await import('vite');
-  const server = await createServer({
+  const {build, preview} = await import('vite');
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'pahiya-preview-'));
+  const config = {
     configFile: path.resolve(__dirname, '../vite.config.mts'),
+    mode: 'development',
     define: {'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl)},
-    logLevel: 'warn',
-    server: {port: 0, watch: null},
-  });
-  await server.listen();
+    logLevel: 'error',
+    build: {
+      outDir: outputDirectory,
+      minify: false,
+      reportCompressedSize: false,
+    },
+    preview: {port: 0},
+  } as const;
+  // Keeps React's warnings, which fail a journey or a scene.
+  process.env.NODE_ENV = 'development';
+  await build(config);
+  await copyFile(
+    path.resolve(__dirname, '..', SERVICE_WORKER_NAME),
+    path.join(outputDirectory, SERVICE_WORKER_NAME),
+  );
+
+  const server = await preview(config);
   return {
     url: new URL(server.resolvedUrls!.local[0]!).origin,
-    stop: () => server.close(),
+    async stop() {
+      await server.close();
+      await rm(outputDirectory, {recursive: true});
+    },
   };
 }

@@ -1,7 +1,8 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import type {ComponentType, PropsWithChildren} from 'react';
 import {App} from '../../src/App';
 import {createFakeDevice, type FakeDevice} from '../fakes/createFakeDevice';
+import {setAppState} from './setAppState';
 
 interface RenderOptions {
   /** From `startFakeApi`, or the real server's `{url}`. */
@@ -31,8 +32,8 @@ export async function renderApp({
   return {device};
 }
 
-/** Waits for pending storage writes and unmounts, so that `renderApp` can restart the app. */
+/** Sends the app to the background, which writes its state, and unmounts it. */
 export async function closeApp() {
-  await act(() => new Promise(resolve => setTimeout(resolve, 1_100)));
+  await setAppState('background');
   screen.unmount();
 }

@@ -1,5 +1,4 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
 import {buildPage} from '../../factories/catalogue';
 import {
   buildEnquiry,
@@ -10,6 +9,7 @@ import {createFakeEventStream} from '../../fakes/createFakeEventStream';
 import {ENQUIRY_PATH, openThread} from '../../screens/enquiries/openThread';
 import {createSignedInDevice} from '../../support/createSignedInDevice';
 import {renderApp} from '../../support/renderApp';
+import {setAppState} from '../../support/setAppState';
 import {startFakeApi} from '../../support/startFakeApi';
 
 function createDevice() {
@@ -21,13 +21,6 @@ function emitEnquiryEvent({eventStream}) {
   const event = {type: 'enquiry', id: 'swift-enquiry'};
   return act(async () => eventStream.emitMessage(JSON.stringify(event)));
 }
-
-function setAppState(status: string) {
-  const {calls} = jest.mocked(AppState.addEventListener).mock;
-  return act(async () => calls.forEach(([, listener]) => listener(status)));
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('shows a message that an event announces', async () => {
   const page = buildMessagePage();

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {parsePrice, parseQuantity} from './parseNumbers.js';
 import {toKeyword} from './textKeys.js';
 
-const NO_VALUE_PATTERN = /^(?:[-–—]+|0|#?n\/?a|nil|none|null)$/i;
+const NO_VALUE_PATTERN = /^(?:[-–—]+|0|#?n\/?a|nan|nil|none|null)$/i;
 
 export const priceCellSchema = createCellSchema(
   parsePrice,

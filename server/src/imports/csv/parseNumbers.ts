@@ -4,12 +4,15 @@ import {toAsciiDigits} from '../../toAsciiDigits.js';
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3}(?:\.\d+)?$/;
 const DECIMAL_PATTERN = /^\d*[.,]?\d+$/;
 const QUANTITY_PATTERN = /^\+?([\d.,](?:[\d., ]*\d)?) ?(\D*)$/;
+const EXPONENT_PATTERN = /^\d(?:\.\d+)?e[+-]?\d{1,2}$/i;
 const CURRENCY_PATTERN = /^(?:₹|rs\.?|inr|रु\.?) ?| ?(?:₹|rs\.?|inr|rupees)$/g;
 
 const EXPONENTS_BY_SUFFIX = new Map([
   ['', 0],
-  ...['lakh', 'lakhs', 'lac', 'lacs', 'l', 'लाख'].map(s => [s, 5] as const),
-  ...['crore', 'crores', 'cr', 'करोड़'].map(s => [s, 7] as const),
+  ...['lakh', 'lakhs', 'lac', 'lacs', 'l', 'लाख'].map(
+    suffix => [suffix, 5] as const,
+  ),
+  ...['crore', 'crores', 'cr', 'करोड़'].map(suffix => [suffix, 7] as const),
 ]);
 
 export interface Quantity {
@@ -19,12 +22,15 @@ export interface Quantity {
 }
 
 /**
- * Reads `1,197 cc` or `17,4`. A comma before three final digits groups them; any other
- * is a decimal comma. Returns undefined unless `text` holds exactly one number.
+ * Reads `1,197 cc`, `17,4` or `1.74E+01`. A comma before three final digits groups them;
+ * any other is a decimal comma. Returns undefined unless `text` is exactly one number.
  */
 export function parseQuantity(text: string): Quantity | undefined {
+  if (EXPONENT_PATTERN.test(text)) {
+    return {amount: Number(text), unit: ''};
+  }
   const [, digits = '', unit = ''] =
-    QUANTITY_PATTERN.exec(toAsciiDigits(text.normalize('NFKC'))) ?? [];
+    QUANTITY_PATTERN.exec(toAsciiDigits(text)) ?? [];
   if (GROUPED_PATTERN.test(digits)) {
     return {amount: Number(digits.replace(/[, ]/g, '')), unit};
   }
@@ -40,6 +46,10 @@ export function parsePrice(text: string): number | undefined {
     .toLowerCase()
     .replace(/ ?(?:\/-|\*)$/, '')
     .replace(CURRENCY_PATTERN, '');
+  // A spreadsheet rounds 1549000 when it saves it as 1.55E+06.
+  if (EXPONENT_PATTERN.test(bareText)) {
+    return undefined;
+  }
   const quantity = parseQuantity(bareText);
   const exponent =
     quantity && EXPONENTS_BY_SUFFIX.get(quantity.unit.replace(/\.$/, ''));

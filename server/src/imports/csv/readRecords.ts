@@ -6,6 +6,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_ROW_COUNT = 20_000;
 const MAX_ROW_BYTES = 100_000;
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
 
 /**
  * Splits `content` into trimmed cells, one record for each spreadsheet row. The header
@@ -38,19 +39,16 @@ export function readRecords(
     header.delimiter,
     lastRowNumber + 1,
   );
-  if (isMalformed || records.length > lastRowNumber) {
+  if (isMalformed) {
+    const message = `A quotation mark is not closed, or the row is longer than ${MAX_ROW_BYTES} bytes`;
     throw createImportError([
-      isMalformed
-        ? {
-            rowNumber: records.length + 1,
-            column: null,
-            message: `A quotation mark is not closed, or the row is longer than ${MAX_ROW_BYTES} bytes`,
-          }
-        : {
-            rowNumber: records.length,
-            column: null,
-            message: `A file can have ${MAX_ROW_COUNT} rows at most. Split it`,
-          },
+      {rowNumber: records.length + 1, column: null, message},
+    ]);
+  }
+  if (records.length > lastRowNumber) {
+    const message = `A file can have ${MAX_ROW_COUNT} rows at most. Split it`;
+    throw createImportError([
+      {rowNumber: records.length, column: null, message},
     ]);
   }
   return {records, headerIndex: header.index};
@@ -91,6 +89,7 @@ function parseRecords(
 function normalizeCell(text: string): string {
   return text
     .normalize('NFC')
+    .replace(FULL_WIDTH_PATTERN, characters => characters.normalize('NFKC'))
     .replace(/[\u200B\u200E\u200F\u2060]/g, '')
     .replace(/\s+/g, ' ')
     .trim()

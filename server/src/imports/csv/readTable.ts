@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {z} from 'zod';
 import type {RowError} from '../../http/errorSchemas.js';
 import {createImportError} from '../createImportError.js';
@@ -5,8 +6,9 @@ import {readRecords} from './readRecords.js';
 import {toKeyword} from './textKeys.js';
 
 const MAX_COLUMN_COUNT = 300;
+const MAX_HEADING_LENGTH = 200;
 const QUOTED_TEXT_LENGTH = 40;
-const UNDECODABLE_PATTERN = /[\0\uFFFD]/;
+const UNDECODABLE_PATTERN = /[\p{Control}\uFFFD]/u;
 const FORMULA_ERROR_PATTERN = /^#(?:REF!|VALUE!|NAME\?|DIV\/0!|NUM!|#+)$/;
 
 export interface Column {
@@ -59,9 +61,9 @@ export function readTable<Values>(
     columnsByKeyword.has(toKeyword(text)),
   );
   const headings = records[headerIndex] ?? [];
-  const fileColumns: FileColumn[] = headings.map(
-    heading => columnsByKeyword.get(toKeyword(heading)) ?? {heading},
-  );
+  const fileColumns: FileColumn[] = headings
+    .slice(0, headings.findLastIndex(Boolean) + 1)
+    .map(heading => columnsByKeyword.get(toKeyword(heading)) ?? {heading});
   assertValidHeader(fileColumns, formatColumns, headerIndex + 1);
 
   const table: Table<Values> = {
@@ -71,9 +73,8 @@ export function readTable<Values>(
       .filter(({key, heading}) => heading && !key)
       .map(({heading}) => heading),
   };
-  const headerText = headings.join();
   for (const [index, cells] of records.entries()) {
-    const isRepeatedHeader = cells.join() === headerText;
+    const isRepeatedHeader = isDeepStrictEqual(cells, headings);
     if (index > headerIndex && cells.some(Boolean) && !isRepeatedHeader) {
       readRow(table, format, fileColumns, cells, index + 1);
     }
@@ -87,8 +88,11 @@ function assertValidHeader(
   rowNumber: number,
 ): void {
   const headings = fileColumns.map(({heading}) => heading).filter(Boolean);
-  if (headings.length > MAX_COLUMN_COUNT) {
-    const message = `A file can have ${MAX_COLUMN_COUNT} columns at most`;
+  if (
+    fileColumns.length > MAX_COLUMN_COUNT ||
+    headings.some(heading => heading.length > MAX_HEADING_LENGTH)
+  ) {
+    const message = `A file can have ${MAX_COLUMN_COUNT} columns at most, with headings of up to ${MAX_HEADING_LENGTH} characters`;
     throw createImportError([{rowNumber, column: null, message}]);
   }
   const rowErrors: RowError[] = [];
@@ -123,8 +127,7 @@ function readRow<Values>(
   const addError = (column: string | null, message: string): void => {
     table.rowErrors.push({rowNumber, column, message});
   };
-  const lastHeadingIndex = fileColumns.findLastIndex(({heading}) => heading);
-  if (cells.slice(lastHeadingIndex + 1).some(Boolean)) {
+  if (cells.slice(fileColumns.length).some(Boolean)) {
     return addError(
       null,
       'The row has more cells than the header. Put quotation marks around a value that contains the separator',
@@ -162,7 +165,7 @@ function readRow<Values>(
 
 function findTextFault(text: string): string | undefined {
   if (UNDECODABLE_PATTERN.test(text)) {
-    return 'The text is not UTF-8. Save the file as CSV UTF-8';
+    return 'The text has unreadable characters. Save the file as CSV UTF-8';
   }
   return FORMULA_ERROR_PATTERN.test(text)
     ? `"${text}" is a spreadsheet error, not a value`

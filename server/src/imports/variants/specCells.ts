@@ -2,7 +2,8 @@ import type {Specs} from '../../db/schema/catalogue.js';
 import {parseQuantity} from '../csv/parseNumbers.js';
 
 const SPEC_HEADING_PATTERN = /^([^:]+?) ?: ?(.+?)(?: ?\(([^()]*)\))?$/;
-const NO_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a)$/i;
+const NO_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a|nan)$/i;
+const WHOLE_NUMBER_PATTERN = /^(\d+)\.0+$/;
 const UNIT_PATTERN = /^[\p{L}/]*$/u;
 
 export type GroupedSpec = Specs[string][number] & {group: string};
@@ -25,7 +26,12 @@ export function parseSpecCell(
   }
   const quantity = unit ? parseQuantity(text) : undefined;
   if (!quantity || !UNIT_PATTERN.test(quantity.unit)) {
-    return {group, label, value: text, unit};
+    return {
+      group,
+      label,
+      value: text.replace(WHOLE_NUMBER_PATTERN, '$1'),
+      unit,
+    };
   }
   const hasOwnUnit = quantity.unit && !isSameName(quantity.unit, unit);
   return {

@@ -1,3 +1,4 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {CsvError, parse} from 'csv-parse/sync';
 import {createFieldError} from '../../http/ApiError.js';
 import {createImportError} from '../createImportError.js';
@@ -16,8 +17,10 @@ export function readRecords(
   content: Buffer,
   isKnownHeading: (text: string) => boolean,
 ): {records: string[][]; headerIndex: number} {
+  // The WHATWG decode algorithm: a byte order mark overrides UTF-8.
+  const text = legacyHookDecode(content, 'utf-8');
   const [header] = DELIMITERS.flatMap(delimiter =>
-    parseRecords(content, delimiter, HEADER_SEARCH_ROW_COUNT).records.map(
+    parseRecords(text, delimiter, HEADER_SEARCH_ROW_COUNT).records.map(
       (cells, index) => ({
         delimiter,
         index,
@@ -35,7 +38,7 @@ export function readRecords(
 
   const lastRowNumber = header.index + 1 + MAX_ROW_COUNT;
   const {records, isMalformed} = parseRecords(
-    content,
+    text,
     header.delimiter,
     lastRowNumber + 1,
   );
@@ -56,14 +59,13 @@ export function readRecords(
 
 /** If `isMalformed` is set, `records` holds the rows before the malformed one. */
 function parseRecords(
-  content: Buffer,
+  text: string,
   delimiter: string,
   maxRecordCount: number,
 ): {records: string[][]; isMalformed: boolean} {
   const records: string[][] = [];
   try {
-    parse(content, {
-      bom: true,
+    parse(text, {
       delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       ltrim: true,

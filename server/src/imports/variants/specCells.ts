@@ -6,7 +6,9 @@ const NO_VALUE_PATTERN = /^(?:[-–—]+|#?n\/a|nan)$/i;
 const WHOLE_NUMBER_PATTERN = /^(\d+)\.0+$/;
 const UNIT_PATTERN = /^[\p{L}/]*$/u;
 
-export type GroupedSpec = Specs[string][number] & {group: string};
+type Spec = Specs[string][number];
+
+export type GroupedSpec = Spec & {group: string};
 
 export function isSpecHeading(heading: string): boolean {
   return SPEC_HEADING_PATTERN.test(heading);
@@ -44,22 +46,29 @@ export function parseSpecCell(
 
 /** Replaces or appends each of `newSpecs`. Stored specs keep their order and spelling. */
 export function mergeSpecs(storedSpecs: Specs, newSpecs: GroupedSpec[]): Specs {
-  const groups = Object.entries(structuredClone(storedSpecs));
-  for (const {group, ...spec} of newSpecs) {
-    const specs = groups.find(([name]) => isSameName(name, group))?.[1];
-    const storedSpec = specs?.find(({label}) => isSameName(label, spec.label));
-    if (!specs) {
-      groups.push([group, [spec]]);
-    } else if (!storedSpec) {
-      specs.push(spec);
-    } else {
-      storedSpec.value = spec.value;
-      if (!isSameName(storedSpec.unit, spec.unit)) {
-        storedSpec.unit = spec.unit;
-      }
-    }
+  const groups = new Map<string, {name: string; specs: Map<string, Spec>}>();
+  const addSpec = (name: string, {label, value, unit}: Spec): void => {
+    const groupKey = name.toLowerCase();
+    const group = groups.get(groupKey) ?? {
+      name,
+      specs: new Map<string, Spec>(),
+    };
+    groups.set(groupKey, group);
+    const labelKey = label.toLowerCase();
+    const stored = group.specs.get(labelKey);
+    group.specs.set(labelKey, {
+      label: stored?.label ?? label,
+      value,
+      unit: stored && isSameName(stored.unit, unit) ? stored.unit : unit,
+    });
+  };
+  for (const [name, specs] of Object.entries(storedSpecs)) {
+    specs.forEach(spec => addSpec(name, spec));
   }
-  return Object.fromEntries(groups);
+  newSpecs.forEach(spec => addSpec(spec.group, spec));
+  return Object.fromEntries(
+    [...groups.values()].map(({name, specs}) => [name, [...specs.values()]]),
+  );
 }
 
 function isSameName(left: string, right: string): boolean {

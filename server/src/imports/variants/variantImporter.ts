@@ -118,7 +118,7 @@ function readSpecs(
     if (!spec) {
       continue;
     }
-    const key = toNameKey(spec.group, spec.label);
+    const key = `${spec.group}: ${spec.label}`.toLowerCase();
     const issue = groupedSpecSchema.safeParse(spec).error?.issues[0];
     if (issue) {
       const message = `The ${String(issue.path[0])} is invalid. ${issue.message}`;
@@ -133,17 +133,16 @@ function readSpecs(
 }
 
 function toDisplayValues(variant: Variant): DisplayValues {
-  const specEntries = Object.entries(variant.specs).flatMap(([group, specs]) =>
-    specs.map(({label, value, unit}) => [
-      `${group}: ${label}`,
-      `${value} ${unit}`.trim(),
-    ]),
-  );
-  return {
+  const values: DisplayValues = {
     [columns.exShowroomPrice.heading]: variant.exShowroomPrice,
     [columns.engineCc.heading]: variant.engineCc,
     [columns.motorKw.heading]: variant.motorKw,
     [columns.lengthMm.heading]: variant.lengthMm,
-    ...Object.fromEntries(specEntries),
   };
+  for (const [group, specs] of Object.entries(variant.specs)) {
+    for (const {label, value, unit} of specs) {
+      values[`${group}: ${label}`] = unit ? `${value} ${unit}` : value;
+    }
+  }
+  return values;
 }

@@ -61,6 +61,17 @@ export const environmentSchema = z.object({
   SMS_DAILY_NOTIFICATIONS_PER_SERVER: dailyCap.default(
     notificationCaps.perServer,
   ),
+  ANDROID_CERT_FINGERPRINT: z
+    .string()
+    .regex(
+      /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+      'must be a SHA-256 fingerprint such as AB:CD:…',
+    )
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[0-9A-Z]{10}$/, 'must be 10 capital letters or digits')
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });
 

@@ -15,6 +15,8 @@ export interface ServerSettings {
   authSecret: string;
   trustProxyHops: number;
   sms: SmsSettings;
+  androidCertFingerprint?: string;
+  appleTeamId?: string;
 }
 
 /** What an entry point supplies: real services, stubs or fakes. */

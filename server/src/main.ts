@@ -21,6 +21,8 @@ runCommand(async () => {
       publicUrl: environment.PUBLIC_URL,
       authSecret: environment.AUTH_SECRET,
       trustProxyHops: environment.TRUST_PROXY_HOPS,
+      androidCertFingerprint: environment.ANDROID_CERT_FINGERPRINT,
+      appleTeamId: environment.APPLE_TEAM_ID,
       sms: {
         signInCodeCaps: {
           perRecipient: environment.SMS_DAILY_CODES_PER_RECIPIENT,

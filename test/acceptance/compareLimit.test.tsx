@@ -1,38 +1,16 @@
-import {randomUUID} from 'node:crypto';
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {pressButton} from '../support/sellForm';
 import {apiBaseUrl} from './support/apiBaseUrl';
-import {getEditorClient} from './support/getEditorClient';
-
-async function createCar(variantNames: string[]) {
-  const client = getEditorClient();
-  const {data: brand} = await client.post('/staff/brands', {
-    name: `Brand ${randomUUID().slice(0, 8)}`,
-    vehicleType: 'car',
-  });
-  const {data: model} = await client.post('/staff/models', {
-    brandId: brand.id,
-    name: 'Nexon',
-    bodyType: 'suv',
-    status: 'launched',
-  });
-  for (const name of variantNames) {
-    await client.post('/staff/variants', {
-      modelId: model.id,
-      name,
-      fuel: 'petrol',
-      transmission: 'manual',
-      exShowroomPrice: 800_000,
-    });
-  }
-  return model;
-}
+import {createCar} from './support/createCar';
 
 test('check 4: a toast refuses a fourth car and Compare keeps three', async () => {
   const comparedNames = ['Smart', 'Pure', 'Creative'];
-  const model = await createCar([...comparedNames, 'Fearless']);
-  await renderApp({api: {url: apiBaseUrl}, path: `m/${model.id}`});
+  const modelId = await createCar({name: 'Nexon'}, [
+    ...comparedNames,
+    'Fearless',
+  ]);
+  await renderApp({api: {url: apiBaseUrl}, path: `m/${modelId}`});
   for (const name of comparedNames) {
     await pressButton(`Add ${name} to Compare`);
   }

@@ -3,6 +3,8 @@ import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
 import type {Scenes} from '../Scene';
 
 const REVIEWS_PATH = /\/reviews$/;
+const SAMPLE_TEXT =
+  'Two years and 30,000 km in, it has needed nothing but routine service.';
 
 async function openPopularModel(app: AppDriver, suffix: string): Promise<void> {
   const {items} = await app.fetchJson<{items: {id: string}[]}>(
@@ -35,6 +37,20 @@ export const scenes: Scenes = {
     await page.getByRole('button', {name: t('reviews.post')}).click();
   },
   mine: async ({app}) => {
+    const {items} = await app.fetchJson<{items: {name: string}[]}>(
+      '/models?limit=2',
+    );
+    await app.stubResponse('/me/reviews', {
+      items: items.map(model => ({
+        ...model,
+        modelName: model.name,
+        stars: 4,
+        text: SAMPLE_TEXT,
+        isOwn: true,
+        createdAt: new Date(),
+      })),
+      nextCursor: null,
+    });
     await app.signIn(testPhoneNumbers.buyer);
     await app.openPath('/my-reviews');
   },

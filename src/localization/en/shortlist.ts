@@ -4,6 +4,7 @@ export const shortlist = {
   add: 'Add {{title}} to your shortlist',
   remove: 'Remove {{title}} from your shortlist',
   full: 'Your shortlist holds up to {{maxCount}} vehicles. Remove one first.',
+  compare: 'Add to Compare',
   priceDrop: '{{amount}} less',
   availability: {
     sold: 'Sold',

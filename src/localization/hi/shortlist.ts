@@ -7,6 +7,7 @@ export const shortlist: Translation<typeof english> = {
   add: '{{title}} को पसंदीदा में जोड़ें',
   remove: '{{title}} को पसंदीदा से हटाएँ',
   full: 'पसंदीदा में {{maxCount}} गाड़ियाँ ही आ सकती हैं। पहले कोई एक हटाएँ।',
+  compare: 'तुलना में जोड़ें',
   priceDrop: '{{amount}} सस्ती',
   availability: {
     sold: 'बिक गई',

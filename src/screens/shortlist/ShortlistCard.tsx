@@ -9,6 +9,7 @@ import {ShortlistButton} from '../../features/shortlist/ShortlistButton';
 import {useOpenVehicle} from '../../features/shortlist/useOpenVehicle';
 import {useFormat} from '../../hooks/useFormat';
 import {radii, spacing} from '../../theme/metrics';
+import {CompareModelButton} from './CompareModelButton';
 import type {ShortlistEntry} from './useShortlistEntries';
 
 interface ShortlistCardProps {
@@ -72,6 +73,13 @@ export function ShortlistCard({
         </Touchable>
         <ShortlistButton vehicle={vehicle} />
       </View>
+      {isAvailable &&
+        vehicle.kind === 'model' &&
+        vehicle.vehicleType === 'car' && (
+          <View style={styles.footer}>
+            <CompareModelButton modelId={vehicle.id} />
+          </View>
+        )}
     </Card>
   );
 }
@@ -87,6 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   photo: {width: '42%', maxWidth: 180},
+  footer: {padding: spacing.sm, paddingTop: 0},
   dimmedPhoto: {opacity: 0.5},
   text: {flex: 1, alignItems: 'flex-start', gap: 2},
 });

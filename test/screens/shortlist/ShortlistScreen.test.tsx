@@ -3,6 +3,7 @@ import {
   buildModelDetail,
   buildModelSummary,
   buildPage,
+  buildVariant,
 } from '../../factories/catalogue';
 import {buildListingDetail} from '../../factories/listings';
 import {closeApp, renderApp} from '../../support/renderApp';
@@ -57,6 +58,18 @@ test('marks a listing that has been deleted', async () => {
   await shortlistAndRestart('l/swift', {'GET /listings/statuses': {items: []}});
 
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
+
+test("sends a car's base variant to Compare", async () => {
+  const variants = buildPage([{...buildVariant(), model: buildModelSummary()}]);
+  await shortlistAndRestart('m/creta', {
+    'GET /models': buildPage([buildModelSummary()]),
+    'GET /variants': variants,
+  });
+
+  await userEvent.press(screen.getByRole('button', {name: 'Add to Compare'}));
+
+  expect(await screen.findByText('Add one more car')).toBeOnTheScreen();
 });
 
 test('removes a vehicle through its heart', async () => {

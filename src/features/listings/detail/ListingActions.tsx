@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -9,8 +9,10 @@ import {useRequireSignIn} from '../../signIn/useRequireSignIn';
 import type {ListingProps} from './ListingProps';
 
 export function ListingActions({listing}: ListingProps) {
+  const routeName = useRoute().name;
   if (listing.isOwner) {
-    return <OwnerActions listing={listing} />;
+    // In My Listings, the card beside this pane has the owner's actions.
+    return routeName !== 'MyListings' && <OwnerActions listing={listing} />;
   }
   return listing.status === 'live' ? (
     <ContactSellerButton listing={listing} />

@@ -1,5 +1,6 @@
-import {and, eq, gte, inArray, or} from 'drizzle-orm';
-import {getIndiaDate} from '../calendar.js';
+import {and, eq, or} from 'drizzle-orm';
+import {applyCustomerCancellation} from '../bookings/applyCustomerCancellation.js';
+import {matchOpenBookings} from '../bookings/bookingQueries.js';
 import type {AppContext} from '../context.js';
 import {runTransaction} from '../db/database.js';
 import {otpCodes, users} from '../db/schema/accounts.js';
@@ -26,16 +27,14 @@ export async function deleteAccount(
       eq(bookings.phone, phone),
       user && eq(bookings.userId, user.id),
     );
-    await tx
-      .update(bookings)
-      .set({status: 'cancelled'})
-      .where(
-        and(
-          isOwnBooking,
-          inArray(bookings.status, ['requested', 'confirmed']),
-          gte(bookings.date, getIndiaDate(context.clock.now())),
-        ),
-      );
+    const openBookings = await tx
+      .select({id: bookings.id})
+      .from(bookings)
+      .where(and(isOwnBooking, matchOpenBookings(context.clock.now())))
+      .for('update');
+    for (const {id} of openBookings) {
+      await applyCustomerCancellation(context, tx, id);
+    }
     await tx
       .update(bookings)
       .set({name: null, phone: null})

@@ -12,6 +12,7 @@ import {insertFeedback} from './insertFeedback.js';
 import {insertReports} from './insertReports.js';
 import {insertReviews} from './insertReviews.js';
 import {insertUsers} from './insertUsers.js';
+import {estimateSamplePrices} from './listings/estimateSamplePrices.js';
 import {insertListings} from './listings/insertListings.js';
 import type {SampleContext} from './SampleContext.js';
 import {writeBrochures} from './writeBrochures.js';
@@ -31,9 +32,10 @@ const HELPLINE_SETTINGS = {
  * every file is written; file names are fixed, so a retry overwrites any leftovers.
  */
 export async function loadSampleData(
-  {db, clock, mediaStore}: AppContext,
+  context: AppContext,
   printLine: (line: string) => void = console.log,
 ): Promise<void> {
+  const {db, clock, mediaStore} = context;
   printLine('Loading sample data…');
   const models = readSampleModels();
   const photoRegistry = createPhotoRegistry();
@@ -45,6 +47,7 @@ export async function loadSampleData(
     );
     await writeBrochures(mediaStore, models);
   });
+  await estimateSamplePrices(context, models);
 }
 
 async function insertRows(sample: SampleContext): Promise<void> {

@@ -12,20 +12,24 @@ export async function assertValidContent(
   content: ListingContent,
   now: Date,
 ): Promise<void> {
-  const currentYear = getIndiaYear(now);
-  if (content.year > currentYear) {
-    throw createFieldError(
-      'year',
-      'TOO_LARGE',
-      `Must be at most ${currentYear}`,
-    );
-  }
+  assertValidYear(content.year, now);
   assertIdOrName(content, 'brandId', 'customBrandName');
   assertIdOrName(content, 'modelId', 'customModelName');
   await findCityOrThrow(tx, content.city);
   await assertBrandMatches(tx, content);
   await assertModelMatches(tx, content);
   await assertVariantMatches(tx, content);
+}
+
+export function assertValidYear(year: number, now: Date): void {
+  const currentYear = getIndiaYear(now);
+  if (year > currentYear) {
+    throw createFieldError(
+      'year',
+      'TOO_LARGE',
+      `Must be at most ${currentYear}`,
+    );
+  }
 }
 
 function assertIdOrName(

@@ -19,6 +19,7 @@ export const listingSummaryFields = {
   owners: listings.owners,
   city: listings.city,
   price: listings.price,
+  priceLabel: listings.priceLabel,
   coverUrl: sql<string>`${listings.photoUrls}[1]`,
   photoCount: sql<number>`cardinality(${listings.photoUrls})`,
   status: listings.status,
@@ -40,6 +41,7 @@ export function toListingSummary(
   row: ListingSummaryRow,
   now: Date,
 ): ListingSummary {
+  const status = getListingStatus(row, now);
   return {
     id: row.id,
     vehicleType: row.vehicleType,
@@ -53,9 +55,11 @@ export function toListingSummary(
     owners: row.owners,
     city: row.city,
     price: row.price,
+    priceLabel:
+      status === 'live' && row.priceLabel ? row.priceLabel : undefined,
     coverUrl: row.coverUrl,
     photoCount: row.photoCount,
-    status: getListingStatus(row, now),
+    status,
     postedAt: row.postedAt?.toISOString() ?? null,
   };
 }

@@ -12,6 +12,10 @@ import {
   instantSchema,
 } from '../http/fieldSchemas.js';
 import {createMediaUrlSchema} from '../media/mediaUrls.js';
+import {
+  priceEstimateSchema,
+  priceLabelSchema,
+} from '../priceEstimates/priceEstimateSchemas.js';
 
 export const listingStatusSchema = z
   .enum(listingStatus.enumValues)
@@ -64,6 +68,8 @@ export const listingSummarySchema = z
     owners: z.int(),
     city: z.string(),
     price: z.int(),
+    /** Only on a live listing with enough comparables. */
+    priceLabel: priceLabelSchema.optional(),
     coverUrl: z.string(),
     photoCount: z.int(),
     status: listingStatusSchema,
@@ -94,6 +100,8 @@ export const listingDetailSchema = z
     photoUrls: z.array(z.string()),
     contactPreference: contactPreferenceSchema,
     seller: z.object({displayName: z.string(), memberSince: instantSchema}),
+    /** Present whenever `priceLabel` is. */
+    priceEstimate: priceEstimateSchema.optional(),
     isOwner: z.boolean(),
     shareUrl: z.string(),
   })

@@ -29,6 +29,7 @@ const getDetailStatement = memoizeByContext(({db}) =>
         rejectionReason: listings.rejectionReason,
       },
       variantName: variants.name,
+      priceEstimate: listings.priceEstimate,
       createdAt: listings.createdAt,
       isPublic: sql<boolean>`${isListingPublic}`,
       sellerId: users.id,
@@ -54,9 +55,11 @@ export async function loadListingDetail(
   if (!row || !(row.isPublic || isOwner || isEditor)) {
     throw new ApiError('NOT_FOUND', `Listing ${listingId} was not found`);
   }
+  const summary = toListingSummary(row.summary, context.clock.now());
   return {
-    ...toListingSummary(row.summary, context.clock.now()),
+    ...summary,
     ...row.details,
+    priceEstimate: summary.priceLabel && (row.priceEstimate ?? undefined),
     variantName: row.variantName,
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.summary.expiresAt?.toISOString() ?? null,

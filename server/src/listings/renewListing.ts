@@ -3,6 +3,7 @@ import {runTransaction} from '../db/database.js';
 import {listings} from '../db/schema/listings.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {idParamsSchema} from '../http/fieldSchemas.js';
+import {enqueuePriceRefresh} from '../priceEstimates/enqueuePriceRefresh.js';
 import {assertListingStatus, createLivePeriod} from './listingLifecycle.js';
 import {listingDetailSchema} from './listingSchemas.js';
 import {loadListingDetail} from './loadListingDetail.js';
@@ -26,6 +27,7 @@ export const renewListing = defineRoute({
         .update(listings)
         .set(createLivePeriod(now))
         .where(eq(listings.id, params.id));
+      await enqueuePriceRefresh(context, tx, listing);
     });
     return loadListingDetail(context, params.id, user);
   },

@@ -73,6 +73,8 @@ async function resubmitListing(
       approvedAt: null,
       expiresAt: null,
       rejectionReason: null,
+      priceEstimate: null,
+      priceLabel: null,
     })
     .where(eq(listings.id, listing.id));
   const removedUrls = subtractUrls(listing.photoUrls, content.photoUrls);

@@ -7,6 +7,7 @@ import {
   assertListingStatus,
   createLivePeriod,
 } from '../listings/listingLifecycle.js';
+import {enqueuePriceRefresh} from '../priceEstimates/enqueuePriceRefresh.js';
 import {expectedVersionSchema} from '../staff/staffFieldSchemas.js';
 import {applyModerationAction} from './applyModerationAction.js';
 import {isUserSuspended} from './isUserSuspended.js';
@@ -39,6 +40,7 @@ export const approveListing = defineRoute({
         listing,
         newValues: {...createLivePeriod(now), approvedAt: now},
       });
+      await enqueuePriceRefresh(context, tx, listing);
     });
     return loadStaffListing(context, id, user);
   },

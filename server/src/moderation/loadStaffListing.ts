@@ -5,8 +5,8 @@ import {listings} from '../db/schema/listings.js';
 import {reports} from '../db/schema/reports.js';
 import {assertFound} from '../http/ApiError.js';
 import {loadListingDetail} from '../listings/loadListingDetail.js';
-import {findReusedPhotos} from '../uploads/findReusedPhotos.js';
 import {isUserSuspended} from './isUserSuspended.js';
+import {loadModerationFlags} from './loadModerationFlags.js';
 import {loadStaffListingSummaries} from './loadStaffListingSummaries.js';
 import type {StaffListing, StaffListingSummary} from './moderationSchemas.js';
 
@@ -29,7 +29,7 @@ export async function loadStaffListing(
     ...summary,
     ...detail,
     sellerHistory: await loadSellerHistory(context, summary),
-    reusedPhotos: await findReusedPhotos(context.db, detail.photoUrls),
+    ...(await loadModerationFlags(context, detail, summary.sellerId)),
   };
 }
 

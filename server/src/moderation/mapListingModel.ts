@@ -8,6 +8,7 @@ import {idParamsSchema, idSchema} from '../http/fieldSchemas.js';
 import {assertValidContent} from '../listings/assertValidContent.js';
 import {applyListingChanges} from '../listings/listingContent.js';
 import type {ListingRow} from '../listings/listingLifecycle.js';
+import {enqueuePriceRefresh} from '../priceEstimates/enqueuePriceRefresh.js';
 import {expectedVersionSchema} from '../staff/staffFieldSchemas.js';
 import {applyModerationAction} from './applyModerationAction.js';
 import {loadStaffListing} from './loadStaffListing.js';
@@ -37,8 +38,14 @@ export const mapListingModel = defineRoute({
         actorId: user.id,
         action: 'mapModel',
         listing,
-        newValues: {...content, version: listing.version + 1},
+        newValues: {
+          ...content,
+          version: listing.version + 1,
+          priceEstimate: null,
+          priceLabel: null,
+        },
       });
+      await enqueuePriceRefresh(context, tx, content);
     });
     return loadStaffListing(context, id, user);
   },

@@ -13,6 +13,10 @@ export const rejectionReasonSchema = createTextSchema(1, 300).describe(
   'Shown to the seller',
 );
 
+export const moderationFlagSchema = z
+  .enum(['phoneNumberInDescription', 'unusuallyLowPrice', 'reusedPhoto'])
+  .meta({id: 'ModerationFlag'});
+
 export const staffListingSummarySchema = z
   .object({
     ...listingSummarySchema.shape,
@@ -36,6 +40,7 @@ export const staffListingSchema = z
         .array(staffListingSummarySchema)
         .describe('The most recent ones'),
     }),
+    flags: z.array(moderationFlagSchema),
     reusedPhotos: z.array(
       z.object({url: z.string(), otherSellerPhotoUrl: z.string()}),
     ),

@@ -1,3 +1,4 @@
 import type {Route} from '../http/defineRoute.js';
+import {getPriceEstimate} from './getPriceEstimate.js';
 
-export const priceEstimateRoutes: Route[] = [];
+export const priceEstimateRoutes: Route[] = [getPriceEstimate];

@@ -10,6 +10,12 @@ import {readNamedListings} from './readNamedListings.js';
 
 const MODERATION_DELAY_DAYS = 0.1;
 
+/**
+ * All sample sellers share the same artwork, so real hashes would flag every photo
+ * as reused. Only the copies of this image get a hash.
+ */
+const REUSED_IMAGE = {key: 'sedan-white/street-day', hash: [1, 2, 3, 4]};
+
 export async function insertListings(
   sample: SampleContext,
   users: SampleUsers,
@@ -37,9 +43,10 @@ function buildRows(
   const approvedAt = addDays(createdAt, MODERATION_DELAY_DAYS);
   const isApproved =
     columns.status !== 'pending' && columns.status !== 'rejected';
-  const photos = imageKeys.map(imageKey =>
-    photoRegistry.addListingPhoto(imageKey, columns.id),
-  );
+  const photos = imageKeys.map(imageKey => ({
+    ...photoRegistry.addListingPhoto(imageKey, columns.id),
+    perceptualHash: imageKey === REUSED_IMAGE.key ? REUSED_IMAGE.hash : [],
+  }));
   return {
     listing: {
       ...(isApproved && {...createLivePeriod(approvedAt), approvedAt}),

@@ -4,6 +4,7 @@ import {
   date,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -12,6 +13,7 @@ import {
   type ExtraConfigColumn,
   type IndexBuilder,
 } from 'drizzle-orm/pg-core';
+import type {PriceEstimate} from '../../priceEstimates/priceEstimateSchemas.js';
 import {createdAt, instant, version} from '../columns.js';
 import {toSearchVector} from '../textSearch.js';
 import {users} from './accounts.js';
@@ -30,6 +32,13 @@ export const listingStatus = pgEnum('listing_status', [
 export const contactPreference = pgEnum('contact_preference', [
   'chatOnly',
   'chatAndCall',
+]);
+
+export const priceLabel = pgEnum('price_label', [
+  'unusuallyLow',
+  'good',
+  'fair',
+  'high',
 ]);
 
 const IS_LIVE = sql`status = 'live'`;
@@ -90,6 +99,9 @@ export const listings = pgTable(
     /** The latest approval or renewal: the posted date and the `newest` sort key. */
     postedAt: instant(),
     expiresAt: instant(),
+    /** Both are written by `refreshPriceEstimatesJob`; null with too few comparables. */
+    priceEstimate: jsonb().$type<PriceEstimate>(),
+    priceLabel: priceLabel(),
   },
   table => [
     ...createBrowseIndexes(table),
@@ -97,6 +109,7 @@ export const listings = pgTable(
       .using('gin', getCustomNameVector(table))
       .where(sql`${IS_LIVE} AND custom_model_name IS NOT NULL`),
     index('listings_live_expiry').on(table.expiresAt).where(IS_LIVE),
+    index('listings_comparables').on(table.modelId, table.approvedAt, table.id),
     index().on(table.status, table.submittedAt, table.id),
     index().on(table.sellerId, table.createdAt),
     check(

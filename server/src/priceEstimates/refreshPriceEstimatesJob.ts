@@ -1,0 +1,102 @@
+import {and, desc, eq, sql} from 'drizzle-orm';
+import type {AppContext} from '../context.js';
+import {listings} from '../db/schema/listings.js';
+import {defineJob} from '../jobs/defineJob.js';
+import {matchLiveListings} from '../listings/listingQueries.js';
+import type {PriceEstimator} from './fitMarket.js';
+import {getPriceLabel} from './getPriceLabel.js';
+import {comparableFields, loadPriceEstimator} from './loadPriceEstimator.js';
+import type {PriceEstimate} from './priceEstimateSchemas.js';
+
+/** The event loop is free between batches. */
+const BATCH_SIZE = 100;
+
+/** A smaller change of a bound is not worth rewriting the row. */
+const MIN_RELATIVE_CHANGE = 0.02;
+
+type BatchRow = Awaited<ReturnType<typeof loadBatch>>[number];
+
+interface RefreshData {
+  modelId: string;
+  /** `newest` is one batch, which includes a listing that has just become live. */
+  scope: 'newest' | 'all';
+}
+
+/** Stores an estimate and a label on the live listings of one model. */
+export const refreshPriceEstimatesJob = defineJob<RefreshData>({
+  name: 'refresh-price-estimates',
+  async handler(context, {modelId, scope}) {
+    let rows = await loadBatch(context, modelId);
+    if (rows.length === 0) {
+      return;
+    }
+    const estimator = await loadPriceEstimator(context, modelId);
+    while (rows.length > 0) {
+      await refreshBatch(context, estimator, rows);
+      rows =
+        scope === 'all' ? await loadBatch(context, modelId, rows.at(-1)) : [];
+    }
+  },
+});
+
+function loadBatch(
+  {db, clock}: AppContext,
+  modelId: string,
+  cursor?: {postedAtText: string; id: string},
+) {
+  return db
+    .select({
+      ...comparableFields,
+      id: listings.id,
+      version: listings.version,
+      // A Date would drop the microseconds, and the next batch would skip rows.
+      postedAtText: sql<string>`${listings.postedAt}::text`,
+      priceEstimate: listings.priceEstimate,
+      priceLabel: listings.priceLabel,
+    })
+    .from(listings)
+    .where(
+      and(
+        eq(listings.modelId, modelId),
+        matchLiveListings(clock.now()),
+        cursor &&
+          sql`(${listings.postedAt}, ${listings.id}) < (${cursor.postedAtText}, ${cursor.id})`,
+      ),
+    )
+    .orderBy(desc(listings.postedAt), desc(listings.id))
+    .limit(BATCH_SIZE);
+}
+
+/** The `listings_notify` trigger watches neither column, so no event is published. */
+async function refreshBatch(
+  {db}: AppContext,
+  estimator: PriceEstimator,
+  rows: BatchRow[],
+): Promise<void> {
+  for (const row of rows) {
+    const priceEstimate = estimator.estimatePrice(row, row.sellerId);
+    const priceLabel = priceEstimate && getPriceLabel(row.price, priceEstimate);
+    if (
+      priceLabel !== row.priceLabel ||
+      hasEstimateMoved(row.priceEstimate, priceEstimate)
+    ) {
+      // One row a statement cannot deadlock. `version` skips a row edited meanwhile.
+      await db
+        .update(listings)
+        .set({priceEstimate, priceLabel})
+        .where(and(eq(listings.id, row.id), eq(listings.version, row.version)));
+    }
+  }
+}
+
+function hasEstimateMoved(
+  previous: PriceEstimate | null,
+  next: PriceEstimate | null,
+): boolean {
+  if (!previous || !next) {
+    return previous !== next;
+  }
+  return (['lowerBound', 'upperBound', 'comparableCount'] as const).some(
+    key => Math.abs(next[key] / previous[key] - 1) >= MIN_RELATIVE_CHANGE,
+  );
+}

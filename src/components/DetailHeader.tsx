@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type DimensionValue} from 'react-native';
 import {colors} from '../theme/colors';
 import {sizes, spacing} from '../theme/metrics';
 import {IconButton} from './IconButton';
@@ -14,6 +14,8 @@ interface DetailHeaderProps {
   isSolid: boolean;
   actions: ReactNode;
   tabs?: ReactNode;
+  /** Keeps the floating buttons over a photo that is narrower than the page. */
+  floatingWidth?: DimensionValue;
 }
 
 /** Overlays a page that starts with a full-bleed photo; render it after the scroll view. */
@@ -24,6 +26,7 @@ export function DetailHeader({
   isSolid,
   actions,
   tabs,
+  floatingWidth,
 }: DetailHeaderProps) {
   const {t} = useTranslation();
   return (
@@ -35,7 +38,14 @@ export function DetailHeader({
           {tabs}
         </>
       ) : (
-        <View style={styles.floatingRow}>
+        <View
+          style={[
+            styles.floatingRow,
+            floatingWidth !== undefined && [
+              styles.insetRow,
+              {width: floatingWidth},
+            ],
+          ]}>
           {onBack && (
             <IconButton
               icon="arrow-back"
@@ -70,5 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  insetRow: {paddingLeft: spacing.lg, paddingRight: 0, paddingTop: spacing.md},
   backButton: {marginRight: 'auto'},
 });

@@ -136,9 +136,12 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
         topInset={topInset}
         isSolid={scroll.isHeaderVisible}
         tabs={tabs}
+        floatingWidth={isWide ? '55%' : undefined}
       />
-      {!isWide && primaryActions && (
-        <BottomActionBar>{primaryActions}</BottomActionBar>
+      {width > 0 && !isWide && primaryActions && (
+        <View style={!onBack && styles.paneActions}>
+          <BottomActionBar>{primaryActions}</BottomActionBar>
+        </View>
       )}
     </View>
   );
@@ -154,6 +157,8 @@ function getSections(model: Schemas['ModelDetail']): [Section, ...Section[]] {
 
 const styles = StyleSheet.create({
   container: {flex: 1},
+  // Clears the Sell button, which overlaps a pane's lower edge.
+  paneActions: {paddingBottom: spacing.sm},
   content: {paddingBottom: 2 * spacing.gutter},
   section: {
     gap: spacing.sm,

@@ -4,12 +4,11 @@ import type {Translation} from '../Translation';
 export const reports: Translation<typeof english> = {
   report: 'रिपोर्ट करें',
   title: {
-    listing: 'इस लिस्टिंग की रिपोर्ट करें',
+    listing: 'इस विज्ञापन की रिपोर्ट करें',
     review: 'इस रिव्यू की रिपोर्ट करें',
     message: 'इस मैसेज की रिपोर्ट करें',
   },
-  explanation:
-    'चुनें कि क्या गलत है। हमारी टीम जाँच करेगी और आपका नाम नहीं बताएगी।',
+  explanation: 'चुनें कि क्या गलत है। हमारी टीम जाँच करेगी और आपका नाम नहीं बताएगी।',
   reason: {
     fraud: 'धोखाधड़ी या ठगी',
     incorrect: 'गलत या भ्रामक जानकारी',

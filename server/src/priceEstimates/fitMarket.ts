@@ -99,12 +99,16 @@ function createEstimator(
       const neighbors = observations
         .filter(other => other.sellerId !== sellerId)
         .map(other => ({
+          other,
           distance: calculateDistance(features, other.features),
-          logPrice:
-            other.logPrice - applySlopes(other.features, slopes) + adjustment,
         }))
         .sort((first, second) => first.distance - second.distance)
-        .slice(0, MAX_NEIGHBOR_COUNT);
+        .slice(0, MAX_NEIGHBOR_COUNT)
+        .map(({other, distance}) => ({
+          distance,
+          logPrice:
+            other.logPrice - applySlopes(other.features, slopes) + adjustment,
+        }));
       if (neighbors.length < MIN_COMPARABLE_COUNT) {
         return null;
       }

@@ -8,6 +8,9 @@ import {applySlopes} from './vehicleFeatures.js';
 
 const ITERATION_COUNT = 12;
 
+/** Further from its group (about 8 years), one listing could tilt a slope by itself. */
+const MAX_LEVERAGE = 2;
+
 export interface Observation {
   features: number[];
   logPrice: number;
@@ -20,9 +23,10 @@ interface Prior {
 }
 
 interface Point {
-  /** Relative to the mean of the point's group. */
+  /** Relative to the median of the point's group. */
   features: number[];
   residual: number;
+  leverageWeight: number;
   weight: number;
 }
 
@@ -48,29 +52,35 @@ export function fitSlopes(
 }
 
 function createPoints(group: Observation[], slopes: number[]): Point[] {
-  const means = slopes.map((_, index) =>
-    calculateWeightedMean(
-      group,
-      ({features}) => features[index] ?? 0,
-      () => 1,
-    ),
-  );
+  const getMedian = (getValue: (observation: Observation) => number): number =>
+    calculateQuantile(group.map(getValue), 0.5);
   const getBaseLogPrice = ({features, logPrice}: Observation): number =>
     logPrice - applySlopes(features, slopes);
-  const intercept = calculateQuantile(group.map(getBaseLogPrice), 0.5);
-  return group.map(observation => ({
-    features: observation.features.map(
-      (value, index) => value - (means[index] ?? 0),
-    ),
-    residual: getBaseLogPrice(observation) - intercept,
-    weight: 1,
-  }));
+  const intercept = getMedian(getBaseLogPrice);
+  const medians = slopes.map((_, index) =>
+    getMedian(({features}) => features[index] ?? 0),
+  );
+  return group.map(observation => {
+    const features = observation.features.map(
+      (value, index) => value - (medians[index] ?? 0),
+    );
+    return {
+      features,
+      residual: getBaseLogPrice(observation) - intercept,
+      leverageWeight: Math.min(
+        (MAX_LEVERAGE / Math.hypot(...features)) ** 4,
+        1,
+      ),
+      weight: 1,
+    };
+  });
 }
 
 function updateWeights(points: Point[]): void {
   const scale = calculateRobustScale(points.map(point => point.residual));
   for (const point of points) {
-    point.weight = calculateRobustWeight(point.residual, scale);
+    point.weight =
+      point.leverageWeight * calculateRobustWeight(point.residual, scale);
   }
 }
 

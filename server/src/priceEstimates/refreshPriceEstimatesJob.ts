@@ -9,7 +9,7 @@ import {comparableFields, loadPriceEstimator} from './loadPriceEstimator.js';
 import type {PriceEstimate} from './priceEstimateSchemas.js';
 
 /** The event loop is free between batches. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 /** A smaller change of a bound is not worth rewriting the row. */
 const MIN_RELATIVE_CHANGE = 0.02;

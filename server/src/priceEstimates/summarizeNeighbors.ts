@@ -9,6 +9,9 @@ const RANGE_COVERAGE = 0.8;
 const ITERATION_COUNT = 4;
 const DISTANCE_EXPONENT = 1.5;
 
+/** So many of the nearest count as equally near, lest one exact match decide alone. */
+const EQUAL_NEIGHBOR_COUNT = 5;
+
 /** The market's spread counts for as much as this many neighbors. */
 const MARKET_SPREAD_WEIGHT = 10;
 
@@ -26,7 +29,7 @@ export interface Neighbor {
   logPrice: number;
 }
 
-/** The expected log price, and the half-width of the range around it. */
+/** The expected log price and the range's half-width, from `neighbors` nearest first. */
 export function summarizeNeighbors(
   neighbors: Neighbor[],
   marketSpread: number,
@@ -39,10 +42,9 @@ export function summarizeNeighbors(
   const pooledSpread =
     (neighborCount * localSpread + MARKET_SPREAD_WEIGHT * marketSpread) /
     (neighborCount + MARKET_SPREAD_WEIGHT);
-  const minDistance = Math.min(...neighbors.map(({distance}) => distance));
   const spread = Math.hypot(
     pooledSpread * (1 + SMALL_SAMPLE_CORRECTION / neighborCount),
-    EXTRAPOLATION_SPREAD * minDistance,
+    EXTRAPOLATION_SPREAD * (neighbors[0]?.distance ?? 0),
   );
   return {center, spread: Math.max(spread, MIN_SPREAD)};
 }
@@ -57,13 +59,14 @@ function calculateCenter(neighbors: Neighbor[]): number {
   const logPrices = neighbors.map(neighbor => neighbor.logPrice);
   let center = calculateQuantile(logPrices, 0.5);
   const scale = calculateRobustScale(logPrices.map(value => value - center));
+  const minDistance = neighbors[EQUAL_NEIGHBOR_COUNT - 1]?.distance ?? 0;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     center = calculateWeightedMean(
       neighbors,
       neighbor => neighbor.logPrice,
       ({logPrice, distance}) =>
         calculateRobustWeight(logPrice - center, scale) /
-        (1 + distance) ** DISTANCE_EXPONENT,
+        (1 + Math.max(distance, minDistance)) ** DISTANCE_EXPONENT,
     );
   }
   return center;

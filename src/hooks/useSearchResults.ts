@@ -1,12 +1,11 @@
-import {useEffect, useState} from 'react';
 import type {Schemas} from '../api/apiTypes';
 import {discoveryApi} from '../api/discoveryApi';
 import {POLLING_INTERVAL_MS, type QueryState} from './QueryState';
 import {useCachedQuery} from './useCachedQuery';
+import {useDebouncedValue} from './useDebouncedValue';
 import {useAppSelector} from '../store/storeHooks';
 
 const MIN_SEARCH_LENGTH = 2;
-const DEBOUNCE_DELAY_MS = 300;
 
 interface SearchResultsState extends QueryState<Schemas['SearchResults']> {
   /** The text that `data` answers. Undefined while too little has been typed. */
@@ -16,16 +15,8 @@ interface SearchResultsState extends QueryState<Schemas['SearchResults']> {
 /** Searches once typing pauses. */
 export function useSearchResults(typedText: string): SearchResultsState {
   const cityId = useAppSelector(state => state.preferences.cityId);
-  const [debouncedText, setDebouncedText] = useState('');
   const trimmedText = typedText.trim();
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedText(trimmedText),
-      DEBOUNCE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [trimmedText]);
+  const debouncedText = useDebouncedValue(trimmedText);
 
   const isActive =
     trimmedText.length >= MIN_SEARCH_LENGTH &&

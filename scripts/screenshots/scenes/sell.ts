@@ -99,7 +99,7 @@ async function selectOption(
   await page.getByText(optionLabel, {exact: true}).last().click();
 }
 
-async function fillDetails(context: SceneContext): Promise<void> {
+export async function fillDetails(context: SceneContext): Promise<void> {
   const {app, page, t} = context;
   await app.openPath('/sell');
   await selectOption(context, t('sell.fields.brand'), 'Hyundai');

@@ -41,3 +41,8 @@ export type ListingFieldName = keyof ListingFormValues;
 
 /** The body of a create or update request, without the listing's id. */
 export type ListingContent = Omit<Schemas['CreateListingRequest'], 'id'>;
+
+export type VehicleFacts = Pick<
+  ListingContent,
+  'year' | 'kmDriven' | 'fuel' | 'transmission' | 'owners'
+>;

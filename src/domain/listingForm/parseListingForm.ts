@@ -5,6 +5,7 @@ import type {
   ListingContent,
   ListingFieldName,
   ListingFormValues,
+  VehicleFacts,
 } from './ListingFormValues';
 
 export const LISTING_LIMITS = limits.CreateListingRequest;
@@ -23,14 +24,7 @@ export function parseListingForm(
   const parsed = {
     brand: parseChoice(values.brand),
     model: parseChoice(values.model),
-    transmission: values.transmission,
-    year: parseInRange(values.year, {
-      minimum: LISTING_LIMITS.year.minimum,
-      maximum: currentYear,
-    }),
-    kmDriven: parseInRange(values.kmDriven, LISTING_LIMITS.kmDriven),
-    fuel: values.fuel,
-    owners: values.owners,
+    ...parseVehicleFacts(values, currentYear),
     city: values.city,
     price: parseInRange(values.price, LISTING_LIMITS.price),
   };
@@ -54,6 +48,23 @@ export function parseListingForm(
   return {content, invalidFields: []};
 }
 
+/** Each fact is null while it is missing or invalid. */
+export function parseVehicleFacts(
+  values: ListingFormValues,
+  currentYear: number,
+): {[Name in keyof VehicleFacts]: VehicleFacts[Name] | null} {
+  return {
+    transmission: values.transmission,
+    year: parseInRange(values.year, {
+      minimum: LISTING_LIMITS.year.minimum,
+      maximum: currentYear,
+    }),
+    kmDriven: parseInRange(values.kmDriven, LISTING_LIMITS.kmDriven),
+    fuel: values.fuel,
+    owners: values.owners,
+  };
+}
+
 function parseChoice(choice: CatalogueChoice | null): CatalogueChoice | null {
   const name = choice?.name.trim();
   return choice && name ? {id: choice.id, name} : null;
@@ -67,7 +78,7 @@ function parseInRange(
   return value !== null && value >= minimum && value <= maximum ? value : null;
 }
 
-function hasNoNulls<Fields extends object>(
+export function hasNoNulls<Fields extends object>(
   fields: Fields,
 ): fields is {[Name in keyof Fields]: NonNullable<Fields[Name]>} {
   return !Object.values(fields).includes(null);

@@ -6,6 +6,7 @@ import {Badge} from '../../components/Badge';
 import {Icon} from '../../components/Icon';
 import {MediaPhoto} from '../../components/MediaPhoto';
 import {spacing} from '../../theme/metrics';
+import {PriceLabelBadge} from '../priceEstimate/PriceLabelBadge';
 import {useListingLabels} from './useListingLabels';
 
 interface ListingCardContentProps {
@@ -25,6 +26,9 @@ export function ListingCardContent({listing}: ListingCardContentProps) {
   return (
     <>
       <MediaPhoto path={listing.coverUrl} size="hero">
+        {listing.priceLabel === 'good' && (
+          <PriceLabelBadge label="good" style={styles.priceLabel} />
+        )}
         <Badge
           tone="overlay"
           icon="photo-library"
@@ -66,6 +70,7 @@ export function ListingCardContent({listing}: ListingCardContentProps) {
 }
 
 const styles = StyleSheet.create({
+  priceLabel: {position: 'absolute', top: spacing.sm, left: spacing.sm},
   photoCount: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
   text: {gap: 2, paddingHorizontal: spacing.md, paddingVertical: 12},
   titleRow: {flexDirection: 'row', gap: spacing.sm},

@@ -3,6 +3,7 @@ import type {Schemas} from '../../api/apiTypes';
 import {AppText} from '../../components/AppText';
 import {MediaPhoto} from '../../components/MediaPhoto';
 import {radii, spacing} from '../../theme/metrics';
+import {PriceLabelBadge} from '../priceEstimate/PriceLabelBadge';
 import {useListingLabels} from './useListingLabels';
 
 const THUMBNAIL_ASPECT_RATIO = 4 / 3;
@@ -25,9 +26,12 @@ export function ListingRowContent({listing}: ListingRowContentProps) {
         <AppText weight="semiBold" numberOfLines={2}>
           {labels.title}
         </AppText>
-        <AppText weight="semiBold" color="accent">
-          {labels.shortPrice}
-        </AppText>
+        <View style={styles.priceRow}>
+          <AppText weight="semiBold" color="accent">
+            {labels.shortPrice}
+          </AppText>
+          {listing.priceLabel === 'good' && <PriceLabelBadge label="good" />}
+        </View>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {`${labels.distance} · ${labels.fuel}`}
         </AppText>
@@ -47,5 +51,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   photo: {width: '38%'},
+  priceRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
   text: {flex: 1},
 });

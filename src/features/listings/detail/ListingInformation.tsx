@@ -6,11 +6,12 @@ import {MenuRow} from '../../../components/MenuRow';
 import {formatListingTitle} from '../../../domain/formatListingTitle';
 import {spacing} from '../../../theme/metrics';
 import {EmiRow} from '../../emi/EmiRow';
+import {ListingPriceEstimate} from '../../priceEstimate/ListingPriceEstimate';
 import type {ListingProps} from './ListingProps';
 import {NoticeCard} from './NoticeCard';
 import {SellerRow} from './SellerRow';
 
-/** Everything below the headline: the description, the seller and help for a buyer. */
+/** Below the headline: the estimate, the description, the seller and help for a buyer. */
 export function ListingInformation({listing}: ListingProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -19,6 +20,7 @@ export function ListingInformation({listing}: ListingProps) {
 
   return (
     <>
+      <ListingPriceEstimate listing={listing} />
       {description ? (
         <View style={styles.description}>
           <AppText role="heading" variant="cardTitle">

@@ -6,6 +6,7 @@ import {FUELS} from '../../../domain/fuels';
 import type {ListingFormValues} from '../../../domain/listingForm/ListingFormValues';
 import {CityField} from './CityField';
 import {FieldRow} from './FieldRow';
+import {FormPriceEstimate} from './FormPriceEstimate';
 import {PriceField} from './PriceField';
 import {useListingField} from './useListingField';
 import {useNumberField} from './useNumberField';
@@ -53,6 +54,7 @@ export function DetailsStep() {
         <CityField />
         <PriceField />
       </FieldRow>
+      <FormPriceEstimate />
     </>
   );
 }

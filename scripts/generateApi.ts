@@ -4,7 +4,10 @@ import openapiTS, {astToString} from 'openapi-typescript';
 import {extractLimits} from './extractLimits';
 
 const documentPath = path.resolve(__dirname, '../server/openapi.json');
-const outputDirectory = path.resolve(__dirname, '../src/api/generated');
+const outputDirectories = [
+  path.resolve(__dirname, '../src/api/generated'),
+  path.resolve(__dirname, '../server/console/src/generated'),
+];
 const HEADER =
   '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n\n';
 
@@ -14,15 +17,17 @@ async function generateApi(): Promise<void> {
   // A request may omit a field that has a default.
   const typeNodes = await openapiTS(document, {defaultNonNullable: false});
 
-  await mkdir(outputDirectory, {recursive: true});
-  await writeFile(
-    path.join(outputDirectory, 'schema.d.ts'),
-    HEADER + astToString(typeNodes),
-  );
-  await writeFile(
-    path.join(outputDirectory, 'limits.ts'),
-    `${HEADER}export const limits = ${JSON.stringify(limits, null, 2)} as const;\n`,
-  );
+  for (const outputDirectory of outputDirectories) {
+    await mkdir(outputDirectory, {recursive: true});
+    await writeFile(
+      path.join(outputDirectory, 'schema.d.ts'),
+      HEADER + astToString(typeNodes),
+    );
+    await writeFile(
+      path.join(outputDirectory, 'limits.ts'),
+      `${HEADER}export const limits = ${JSON.stringify(limits, null, 2)} as const;\n`,
+    );
+  }
 }
 
 generateApi();

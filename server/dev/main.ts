@@ -7,6 +7,7 @@ import {waitForStopSignal} from '../src/cli/waitForStopSignal.js';
 import {brands} from '../src/db/schema/catalogue.js';
 import {startWorkers} from '../src/jobs/startWorkers.js';
 import {startServer} from '../src/startServer.js';
+import {createConsoleBuilder} from './createConsoleBuilder.js';
 import {createDevContext} from './createDevContext.js';
 import {createScratchStorage} from './createScratchStorage.js';
 import {createTestUsers} from './createTestUsers.js';
@@ -42,10 +43,12 @@ runCommand(async () => {
   }
 
   // The browser preview runs on another origin; phones need no CORS.
-  const app = express().use(
-    cors({exposedHeaders: ['Retry-After', 'ETag'], maxAge: 3600}),
-    createApp(context),
-  );
+  const app = express()
+    .use('/console', createConsoleBuilder())
+    .use(
+      cors({exposedHeaders: ['Retry-After', 'ETag'], maxAge: 3600}),
+      createApp(context),
+    );
   const server = await startServer(context, app, {
     host: HOST,
     port: environment.PORT,

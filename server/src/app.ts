@@ -2,6 +2,7 @@ import express, {type Express} from 'express';
 import helmet from 'helmet';
 import type {AppContext} from './context.js';
 import {ApiError} from './http/ApiError.js';
+import {createConsoleRouter} from './http/createConsoleRouter.js';
 import {createErrorHandler} from './http/createErrorHandler.js';
 import {createRequestLogger} from './http/createRequestLogger.js';
 import {mountRoute} from './http/mountRoute.js';
@@ -18,6 +19,7 @@ export function createApp(context: AppContext): Express {
       contentSecurityPolicy: {directives: {upgradeInsecureRequests: null}},
     }),
   );
+  app.use('/console', createConsoleRouter());
   for (const route of routes) {
     mountRoute(app, context, route);
   }

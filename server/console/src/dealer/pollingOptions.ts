@@ -1,0 +1,4 @@
+export const pollingOptions = {
+  refetchInterval: 20_000,
+  refetchOnWindowFocus: true,
+};

@@ -1,0 +1,103 @@
+import FormatBoldIcon from '@mui/icons-material/FormatBold';
+import FormatItalicIcon from '@mui/icons-material/FormatItalic';
+import {Stack, TextField, ToggleButton, ToggleButtonGroup} from '@mui/material';
+import {useEditorState} from '@tiptap/react';
+import {
+  LinkButtons,
+  ListButtons,
+  QuoteButtons,
+  useTiptapEditor,
+} from 'ra-input-rich-text';
+import {PHOTO_MIME_TYPES, uploadPhoto} from '../data/uploads';
+import {UploadButton} from '../forms/UploadButton';
+import {TableMenu} from './TableMenu';
+
+export function ArticleToolbar() {
+  const editor = useTiptapEditor();
+  const selection = useEditorState({
+    editor,
+    selector: () => ({
+      isHeading2: editor.isActive('heading', {level: 2}),
+      isHeading3: editor.isActive('heading', {level: 3}),
+      isBold: editor.isActive('bold'),
+      isItalic: editor.isActive('italic'),
+      isFigure: editor.isActive('figure'),
+      altText: editor.getAttributes('figure').alt,
+    }),
+  });
+  const startCommand = () => editor.chain().focus();
+
+  async function insertPhoto(file: File): Promise<void> {
+    const {url} = await uploadPhoto(file);
+    startCommand()
+      .insertContent({type: 'figure', attrs: {src: url}})
+      .run();
+  }
+
+  return (
+    <Stack direction="row" sx={styles}>
+      <ToggleButtonGroup size="small">
+        <ToggleButton
+          value="h2"
+          aria-label="Heading"
+          selected={selection.isHeading2}
+          onClick={() => startCommand().toggleHeading({level: 2}).run()}>
+          H2
+        </ToggleButton>
+        <ToggleButton
+          value="h3"
+          aria-label="Subheading"
+          selected={selection.isHeading3}
+          onClick={() => startCommand().toggleHeading({level: 3}).run()}>
+          H3
+        </ToggleButton>
+        <ToggleButton
+          value="bold"
+          aria-label="Bold"
+          selected={selection.isBold}
+          onClick={() => startCommand().toggleBold().run()}>
+          <FormatBoldIcon />
+        </ToggleButton>
+        <ToggleButton
+          value="italic"
+          aria-label="Italic"
+          selected={selection.isItalic}
+          onClick={() => startCommand().toggleItalic().run()}>
+          <FormatItalicIcon />
+        </ToggleButton>
+      </ToggleButtonGroup>
+      <ListButtons size="small" />
+      <LinkButtons size="small" />
+      <QuoteButtons size="small" />
+      <TableMenu />
+      <UploadButton
+        label="Picture"
+        accept={PHOTO_MIME_TYPES}
+        onFile={insertPhoto}
+      />
+      {selection.isFigure && (
+        <TextField
+          label="Describe the picture for screen readers"
+          value={selection.altText}
+          onChange={event =>
+            editor.commands.updateAttributes('figure', {
+              alt: event.target.value,
+            })
+          }
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = {
+  position: 'sticky',
+  top: 56,
+  zIndex: 2,
+  flexWrap: 'wrap',
+  gap: 1,
+  py: 1,
+  bgcolor: 'white',
+  '& .MuiToggleButton-root': {width: 36, height: 36},
+  '& .MuiToggleButton-root svg': {fontSize: 20},
+};

@@ -1,0 +1,44 @@
+import {Node} from '@tiptap/core';
+
+/** A photo whose content is its caption. */
+export const Figure = Node.create({
+  name: 'figure',
+  group: 'block',
+  content: 'inline*',
+  isolating: true,
+  draggable: true,
+
+  addAttributes: () => ({src: {default: ''}, alt: {default: ''}}),
+
+  parseHTML: () => [
+    {
+      tag: 'figure:has(img)',
+      getAttrs: figure => readImageAttributes(figure.querySelector('img')!),
+      contentElement: figure =>
+        figure.querySelector('figcaption') ??
+        document.createElement('figcaption'),
+    },
+    {tag: 'img[src]', getAttrs: readImageAttributes},
+  ],
+
+  renderHTML: ({node: {attrs}}) => [
+    'figure',
+    // A stored source is relative to the server's root, and this page is not.
+    [
+      'img',
+      {
+        src: attrs.src.replace(/^media\//, '/media/'),
+        alt: attrs.alt,
+        contenteditable: 'false',
+      },
+    ],
+    ['figcaption', 0],
+  ],
+});
+
+function readImageAttributes(image: HTMLElement): Record<string, string> {
+  return {
+    src: image.getAttribute('src') ?? '',
+    alt: image.getAttribute('alt') ?? '',
+  };
+}

@@ -1,0 +1,11 @@
+import {styled} from '@mui/material';
+
+/** Gives its inputs equal widths, and wraps them in a narrow window. */
+export const InputRow = styled('div')(({theme}) => ({
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))',
+  alignItems: 'start',
+  columnGap: theme.spacing(2),
+  marginBottom: theme.spacing(0.5),
+  '& .MuiFormControl-root': {marginBlock: 0},
+}));

@@ -1,0 +1,12 @@
+import type {ReactNode} from 'react';
+import {Layout} from 'react-admin';
+import {EditorAppBar} from './EditorAppBar';
+import {EditorMenu} from './EditorMenu';
+
+export function EditorLayout({children}: {children: ReactNode}) {
+  return (
+    <Layout appBar={EditorAppBar} menu={EditorMenu}>
+      {children}
+    </Layout>
+  );
+}

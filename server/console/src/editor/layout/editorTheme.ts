@@ -1,0 +1,68 @@
+import {createTheme} from '@mui/material';
+import {colors, theme} from '../../theme';
+
+export const editorTheme = createTheme(theme, {
+  sidebar: {width: 216, closedWidth: 0},
+  components: {
+    MuiAutocomplete: {defaultProps: {fullWidth: true}},
+    MuiFormControl: {
+      defaultProps: {variant: 'outlined', size: 'small', fullWidth: true},
+    },
+    MuiTextField: {defaultProps: {size: 'small'}},
+    MuiTableCell: {
+      styleOverrides: {
+        root: {borderColor: colors.border},
+        sizeSmall: {padding: '10px 14px'},
+        head: {color: theme.palette.text.secondary, whiteSpace: 'nowrap'},
+      },
+    },
+    RaFilterForm: {
+      styleOverrides: {
+        root: {
+          gap: 8,
+          paddingBottom: 12,
+          '& .MuiFormControl-root': {marginBlock: 0},
+          '& .filter-field': {width: 190},
+          '& .RaFilterFormInput-spacer': {width: 0},
+        },
+      },
+    },
+    RaLayout: {
+      styleOverrides: {
+        root: {
+          minWidth: 0,
+          '& .RaLayout-appFrame': {marginTop: 56},
+          '& .RaLayout-content': {minWidth: 0, padding: '20px 24px'},
+        },
+      },
+    },
+    RaSidebar: {
+      styleOverrides: {
+        root: {
+          height: 'auto',
+          backgroundColor: colors.navy,
+          '& .RaSidebar-fixed': {height: 'calc(100vh - 56px)'},
+          '& .MuiPaper-root': {backgroundColor: colors.navy},
+          '&.MuiDrawer-modal': {backgroundColor: 'transparent'},
+        },
+      },
+    },
+    RaMenuItemLink: {
+      styleOverrides: {
+        root: {
+          margin: '0 10px',
+          padding: '5px 10px',
+          borderRadius: 10,
+          color: colors.textOnNavy,
+          '& .RaMenuItemLink-icon': {color: 'inherit', minWidth: 32},
+          '&:hover, &.Mui-focusVisible': {backgroundColor: colors.navyRaised},
+          '&.RaMenuItemLink-active': {
+            color: colors.navy,
+            backgroundColor: colors.yellow,
+            fontWeight: 600,
+          },
+        },
+      },
+    },
+  },
+});

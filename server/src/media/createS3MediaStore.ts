@@ -9,7 +9,12 @@ import {
 import type {MediaStore} from './MediaStore.js';
 
 const CONNECTION_TIMEOUT_MS = 3_000;
-const SOCKET_TIMEOUT_MS = 5_000;
+
+/** Ends at the response headers. An idle timeout would abort a slow phone's download. */
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A download holds its socket until the phone has read it, so a cap would block others. */
+const AGENT_OPTIONS = {maxSockets: Infinity};
 
 /** Credentials, region and endpoint come from the SDK's standard `AWS_*` variables. */
 export function createS3MediaStore(bucket: string): MediaStore {
@@ -22,7 +27,10 @@ export function createS3MediaStore(bucket: string): MediaStore {
     maxAttempts: 2,
     requestHandler: {
       connectionTimeout: CONNECTION_TIMEOUT_MS,
-      socketTimeout: SOCKET_TIMEOUT_MS,
+      requestTimeout: REQUEST_TIMEOUT_MS,
+      throwOnRequestTimeout: true,
+      httpAgent: AGENT_OPTIONS,
+      httpsAgent: AGENT_OPTIONS,
     },
   });
   return {

@@ -2,19 +2,21 @@ import type {EncodedPhoto} from './encodePhoto.js';
 import type {MediaStore} from './MediaStore.js';
 import {getStoreKey, PHOTO_WIDTHS} from './mediaUrls.js';
 import {reportStoreFailure} from './reportStoreFailure.js';
+import {writeMediaFiles} from './writeMediaFiles.js';
 
 /** Writes every size of the photo that `url` (`/media/<collection>/<id>.jpg`) names. */
-export async function writePhoto(
+export function writePhoto(
   mediaStore: MediaStore,
   url: string,
   photo: EncodedPhoto,
 ): Promise<void> {
-  await Promise.all([
-    mediaStore.writeFile(getStoreKey(url), photo.fullSize),
-    ...photo.smallerSizes.map(({width, content}) =>
-      mediaStore.writeFile(getStoreKey(url, width), content),
-    ),
-  ]).catch(reportStoreFailure);
+  return writeMediaFiles(mediaStore, [
+    {key: getStoreKey(url), content: photo.fullSize},
+    ...photo.smallerSizes.map(({width, content}) => ({
+      key: getStoreKey(url, width),
+      content,
+    })),
+  ]);
 }
 
 export async function deletePhoto(

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {createFieldError} from '../../http/ApiError.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {getStoreKey} from '../../media/mediaUrls.js';
-import {reportStoreFailure} from '../../media/reportStoreFailure.js';
+import {writeMediaFiles} from '../../media/writeMediaFiles.js';
 import {createFileParser} from '../../uploads/createFileParser.js';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
@@ -30,9 +30,9 @@ export const uploadBrochure = defineRoute({
       throw createFieldError('brochure', 'INVALID', 'Must be a complete PDF');
     }
     const url = `/media/brochures/${randomUUID()}.pdf`;
-    await context.mediaStore
-      .writeFile(getStoreKey(url), content)
-      .catch(reportStoreFailure);
+    await writeMediaFiles(context.mediaStore, [
+      {key: getStoreKey(url), content},
+    ]);
     return {url};
   },
 });

@@ -1,8 +1,18 @@
 import type {Request} from 'express';
+import ipaddr from 'ipaddr.js';
 
-/** Honours `X-Forwarded-For` only as far as `TRUST_PROXY_HOPS` allows. */
-export function getClientAddress(request: Request): string {
-  return request.ip ?? 'unknown';
+/**
+ * Honours `X-Forwarded-For` only as far as `TRUST_PROXY_HOPS` allows. An IPv6 address
+ * yields its /64 prefix, since a client can choose any address within it.
+ */
+export function getClientAddress({ip = 'unknown'}: Request): string {
+  if (!ipaddr.isValid(ip)) {
+    return ip;
+  }
+  const address = ipaddr.process(ip);
+  return address.kind() === 'ipv6'
+    ? `${ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`)}/64`
+    : String(address);
 }
 
 /** Tells guests apart for view counts: by app installation, or else by address. */

@@ -51,7 +51,12 @@ export const environmentSchema = z.object({
   SMS_GATEWAY_URL: z
     .url({protocol: /^https?$/, error: 'must be an http(s):// URL'})
     .includes('{phone}', 'must contain {phone}')
-    .includes('{text}', 'must contain {text}'),
+    .includes('{text}', 'must contain {text}')
+    // `fetch` refuses such a URL with an error that quotes it, sign-in code included.
+    .refine(
+      url => !/^\w+:\/\/[^/?]*@/.test(url),
+      'must have its credentials in the query, not before the host',
+    ),
   SMS_TEMPLATE_IDS: smsTemplateIds.default({}),
   SMS_DAILY_CODES_PER_RECIPIENT: dailyCap.default(signInCodeCaps.perRecipient),
   SMS_DAILY_CODES_PER_SERVER: dailyCap.default(signInCodeCaps.perServer),

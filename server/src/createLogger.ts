@@ -16,12 +16,7 @@ function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) {
     return {query: error.query, ...serializeError(error.cause)};
   }
-  if (!(error instanceof Error)) {
-    return {message: String(error)};
-  }
-  return {
-    message: error.message,
-    code: 'code' in error ? error.code : undefined,
-    stack: error.stack,
-  };
+  // pg-boss reports an error as a plain object with these fields.
+  const {message = String(error), code, stack, cause} = Object(error);
+  return {message, code, stack, cause: cause && serializeError(cause)};
 }

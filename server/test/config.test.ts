@@ -12,6 +12,11 @@ test.each([
     'SMS_GATEWAY_URL must contain {text}',
   ],
   [
+    'SMS_GATEWAY_URL',
+    'https://pahiya:secret@sms.test/?to={phone}&text={text}',
+    'SMS_GATEWAY_URL must have its credentials in the query',
+  ],
+  [
     'MEDIA_STORE_URL',
     '/var/media',
     'MEDIA_STORE_URL must be a file:/// or s3:// URL',

@@ -62,7 +62,6 @@ export type RootParamList = {
     | undefined;
   BookTestDrive:
     {modelId?: string; variantId?: string; dealerId?: string} | undefined;
-  BookingConfirmation: {bookingId: string};
   MyBookings: undefined;
   Shortlist: undefined;
 };

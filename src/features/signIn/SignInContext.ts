@@ -3,6 +3,8 @@ import {createContext, useContext} from 'react';
 export interface SignInOptions {
   /** Replaces "Verify" on the code step, for example with "Verify and publish". */
   submitLabel?: string;
+  /** Prefills the number. */
+  phone?: string;
 }
 
 export interface SignInRequest extends SignInOptions {

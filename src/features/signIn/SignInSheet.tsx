@@ -65,7 +65,7 @@ export function SignInSheet() {
       title: t('account.signIn.title'),
       content: (
         <PhoneStep
-          initialPhone={delivery?.phone}
+          initialPhone={delivery?.phone ?? request?.phone}
           isSessionExpired={request?.isSessionExpired ?? false}
           onSubmit={sendCode}
           onOpenDocument={setDocumentName}

@@ -1,1 +1,87 @@
-export const bookings = {} as const;
+export const bookings = {
+  date: 'Date',
+  time: 'Time',
+  slots: {
+    morning: {name: 'Morning', hours: '10 – 12'},
+    afternoon: {name: 'Afternoon', hours: '12 – 4'},
+    evening: {name: 'Evening', hours: '4 – 7'},
+  },
+  statuses: {
+    requested: 'Requested',
+    confirmed: 'Confirmed',
+    cancelled: 'Cancelled',
+    completed: 'Completed',
+    past: 'Date passed',
+  },
+  form: {
+    title: 'Book Test Drive',
+    model: 'Model',
+    searchModels: 'Search by brand or model',
+    noModels: 'No model on sale matches. Try another name.',
+    modelsErrorTitle: 'Couldn’t load models',
+    dealer: 'Dealer',
+    modelFirst: 'Choose a model first',
+    cityMessage: 'Where would you like to take the test drive?',
+    changeCity: '{{city}} · Change city',
+    noDealers: 'This brand has no verified dealer here yet.',
+    datePlaceholder: 'Tomorrow to {{lastDate}}',
+    name: 'Name',
+    phone: 'Mobile number',
+    phoneHint: 'Only the dealer you choose gets your number.',
+    submit: 'Request test drive',
+    offline: 'Go online to book. Your details stay here.',
+    earlierRequestBooked:
+      'Your earlier request had already gone through. To change it, cancel it and book again.',
+    discardTitle: 'Discard this booking?',
+    discardMessage: 'The details you entered will be lost.',
+  },
+  errors: {
+    model: 'Choose a model',
+    variant: 'Choose a variant',
+    dealer: 'Choose a dealer',
+    dealerBrand: 'This dealer doesn’t sell {{brandName}}. Choose another.',
+    date: 'Choose a date',
+    slot: 'Choose a time',
+  },
+  rejections: {
+    variantId: 'This variant is no longer available. Choose another.',
+    dealerId: 'This dealer can’t take this booking. Choose another.',
+    date: 'Choose a date from tomorrow to 30 days ahead',
+  },
+  limit: {
+    guest: {
+      message: 'Sign in with this number to see them and cancel one.',
+      action: 'Sign in to manage them',
+    },
+    signedIn: {
+      message: 'Cancel one to book another.',
+      action: 'View my bookings',
+    },
+  },
+  confirmation: {
+    title: 'Test drive requested',
+    message: '{{dealerName}} will confirm by SMS. Only they get your number.',
+    showroom: 'Showroom',
+    reminder:
+      'Carry your driving licence. You can cancel until the day before.',
+    tokenLost:
+      'We couldn’t save this booking on your phone. Sign in with the same number to see or cancel it.',
+    openMyBookings: 'View my bookings',
+  },
+  list: {
+    errorTitle: 'Couldn’t load your bookings',
+    emptyTitle: 'No test drives yet',
+    emptyMessage: 'Try a car or bike at a showroom near you before you decide.',
+    signIn: 'Sign in to see all bookings on your number',
+    bookAgain: 'Book again',
+  },
+  cancellation: {
+    title: 'Cancel this test drive?',
+    message: 'We’ll tell {{dealerName}} that you won’t come on {{date}}.',
+    confirm: 'Cancel booking',
+    keep: 'Keep it',
+    done: 'Test drive cancelled',
+    closed: 'This is today. Call the dealer to change or cancel it.',
+    offline: 'Go online to cancel.',
+  },
+} as const;

@@ -4,12 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {Button} from '../../components/Button';
 import {CallButton} from '../../components/CallButton';
-import {ExternalLinkButton} from '../../components/ExternalLinkButton';
+import {DirectionsButton} from '../../components/DirectionsButton';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {useRequireSignIn} from '../../features/signIn/useRequireSignIn';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {spacing} from '../../theme/metrics';
-import {createDirectionsUrl} from './createDirectionsUrl';
 
 interface DealerActionsProps {
   dealer: Schemas['Dealer'];
@@ -33,19 +32,7 @@ export function DealerActions({dealer, modelId}: DealerActionsProps) {
     <View style={styles.actions}>
       <View style={styles.contactButtons}>
         <CallButton phone={dealer.phone} style={styles.contactButton} />
-        <ExternalLinkButton
-          label={t('dealers.directions')}
-          icon="directions"
-          variant="secondary"
-          size="small"
-          url={createDirectionsUrl(dealer)}
-          fallback={{
-            title: t('dealers.noMapsApp'),
-            text: dealer.addressText,
-            copyLabel: t('dealers.copyAddress'),
-          }}
-          style={styles.contactButton}
-        />
+        <DirectionsButton dealer={dealer} style={styles.contactButton} />
         <Button
           label={t('dealers.enquire')}
           size="small"

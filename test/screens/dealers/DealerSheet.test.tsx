@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {createDirectionsUrl} from '../../../src/screens/dealers/createDirectionsUrl';
+import {createDirectionsUrl} from '../../../src/components/createDirectionsUrl';
 import {buildPage} from '../../factories/catalogue';
 import {buildDealer} from '../../factories/dealers';
 import {

@@ -1,5 +1,5 @@
 import {Platform} from 'react-native';
-import type {Schemas} from '../../api/apiTypes';
+import type {Schemas} from '../api/apiTypes';
 
 /** Opens Apple Maps on iOS, and the user's choice of maps app on Android. */
 export function createDirectionsUrl({lat, lng}: Schemas['DealerPin']): string {

@@ -11,12 +11,13 @@ const SERVICE_WORKER_NAME = 'fileServiceWorker.js';
  */
 export async function startScratchPreview(
   apiUrl: string,
+  mode: 'development' | 'production' = 'development',
 ): Promise<RunningServer> {
   const {build, preview} = await import('vite');
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'pahiya-preview-'));
   const config = {
     configFile: path.resolve(__dirname, '../vite.config.mts'),
-    mode: 'development',
+    mode,
     define: {'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl)},
     logLevel: 'error',
     build: {
@@ -26,8 +27,8 @@ export async function startScratchPreview(
     },
     preview: {port: 0},
   } as const;
-  // Keeps React's warnings, which fail a journey or a scene.
-  process.env.NODE_ENV = 'development';
+  // Development keeps React's warnings, which fail a journey; production is faster.
+  process.env.NODE_ENV = mode;
   await build(config);
   await copyFile(
     path.resolve(__dirname, '..', SERVICE_WORKER_NAME),

@@ -1,7 +1,8 @@
-import type {BrowserContext} from '@playwright/test';
+import type {BrowserContext, ViewportSize} from '@playwright/test';
 import type {TFunction} from 'i18next';
 import {collectPageErrors} from '../../dev/automation/collectPageErrors';
 import {createAppDriver} from '../../dev/automation/createAppDriver';
+import {enlargeText} from './enlargeText';
 import type {Scene} from './Scene';
 import {trackNetworkActivity} from './trackNetworkActivity';
 
@@ -10,16 +11,17 @@ export interface CaptureSession {
   browserContext: BrowserContext;
   apiUrl: string;
   previewUrl: string;
+  textScale: number;
   t: TFunction;
 }
 
 const SAFE_AREA_INSETS = {top: 44, bottom: 20};
 
-/** Writes the image even when `scene` fails, and returns the errors. */
+/** Writes the images even when `scene` fails, and returns the errors. */
 export async function captureScene(
-  {browserContext, apiUrl, previewUrl, t}: CaptureSession,
+  {browserContext, apiUrl, previewUrl, textScale, t}: CaptureSession,
   scene: Scene,
-  imagePath: string,
+  captures: {viewport: ViewportSize; imagePath: string}[],
 ): Promise<string[]> {
   const page = await browserContext.newPage();
   const errors = collectPageErrors(page);
@@ -38,8 +40,15 @@ export async function captureScene(
   await scene({page, app: createAppDriver(page, apiUrl), t}).catch(
     (error: Error) => errors.push(error.message),
   );
-  await networkActivity.waitUntilIdle();
-  await page.screenshot({path: imagePath});
+  for (const {viewport, imagePath} of captures) {
+    await page.setViewportSize(viewport);
+    await networkActivity.waitUntilIdle();
+    if (textScale !== 1) {
+      await page.evaluate(enlargeText, textScale);
+      await networkActivity.waitUntilIdle();
+    }
+    await page.screenshot({path: imagePath});
+  }
   await page.close();
   return errors;
 }

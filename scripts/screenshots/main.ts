@@ -5,6 +5,7 @@ import type {RunningServer} from '../../dev/runner/RunningServer';
 import {startApiServer} from '../../dev/runner/startApiServer';
 import {startScratchPreview} from '../../dev/runner/startScratchPreview';
 import {createI18n} from '../../src/localization/createI18n';
+import {sizes} from '../../src/theme/metrics';
 import {captureScene, type CaptureSession} from './captureScene';
 import {loadAreas, type Area} from './loadAreas';
 import {parseOptions} from './parseOptions';
@@ -27,26 +28,29 @@ async function captureScreenshots(): Promise<void> {
     const apiUrl =
       options.apiUrl ?? trackServer(await startApiServer({isScratch: true}));
     const previewUrl =
-      options.previewUrl ?? trackServer(await startScratchPreview(apiUrl));
-    const {t} = createI18n(options.language);
+      options.previewUrl ??
+      trackServer(await startScratchPreview(apiUrl, 'production'));
+    const {language, textScale} = options;
 
-    for (const size of options.sizes) {
+    for (const viewports of groupByLayout(options.sizes)) {
       const browserContext = await browser.newContext({
         baseURL: previewUrl,
-        viewport: size,
+        viewport: viewports[0],
         deviceScaleFactor: options.scale,
-        locale: `${options.language}-IN`,
+        locale: `${language}-IN`,
         timezoneId: 'Asia/Kolkata',
+        reducedMotion: 'reduce',
       });
       browserContext.setDefaultTimeout(ACTION_TIMEOUT_MS);
-      const session = {browserContext, apiUrl, previewUrl, t};
-      const sizeDirectory = path.join(
-        outputDirectory,
-        `${options.language}-${size.width}x${size.height}`,
-      );
+      const session = {
+        browserContext,
+        apiUrl,
+        previewUrl,
+        textScale,
+        t: createI18n(language).t,
+      };
       for (const area of areas) {
-        const areaDirectory = path.join(sizeDirectory, area.name);
-        await captureArea(session, area, size, areaDirectory);
+        await captureArea(session, area, viewports, language);
       }
       await browserContext.close();
     }
@@ -56,24 +60,45 @@ async function captureScreenshots(): Promise<void> {
   }
 }
 
+/** A scene plays once for all phones and once for all tablets; the window is then resized. */
+function groupByLayout(viewports: ViewportSize[]): ViewportSize[][] {
+  const phones = viewports.filter(({width}) => width < sizes.twoPaneMinWidth);
+  const tablets = viewports.filter(viewport => !phones.includes(viewport));
+  return [phones, tablets].filter(group => group.length > 0);
+}
+
 async function captureArea(
   session: CaptureSession,
   area: Area,
-  size: ViewportSize,
-  areaDirectory: string,
+  viewports: ViewportSize[],
+  language: string,
 ): Promise<void> {
-  const imagePaths: string[] = [];
+  const getDirectory = ({width, height}: ViewportSize) =>
+    path.join(outputDirectory, `${language}-${width}x${height}`, area.name);
+  const getImagePath = (viewport: ViewportSize, sceneName: string) =>
+    path.join(getDirectory(viewport), `${sceneName}.png`);
+
   for (const [sceneName, scene] of area.scenes) {
-    const imagePath = path.join(areaDirectory, `${sceneName}.png`);
-    const errors = await captureScene(session, scene, imagePath);
-    imagePaths.push(imagePath);
-    for (const error of new Set(errors)) {
+    const captures = viewports.map(viewport => ({
+      viewport,
+      imagePath: getImagePath(viewport, sceneName),
+    }));
+    for (const error of new Set(await captureScene(session, scene, captures))) {
       console.error(`Error in ${area.name}/${sceneName}: ${error}`);
       process.exitCode = 1;
     }
   }
-  const sheetPaths = await writeContactSheets(imagePaths, size, areaDirectory);
-  console.log(sheetPaths.join('\n'));
+  for (const viewport of viewports) {
+    const imagePaths = area.scenes.map(([sceneName]) =>
+      getImagePath(viewport, sceneName),
+    );
+    const sheetPaths = await writeContactSheets(
+      imagePaths,
+      viewport,
+      getDirectory(viewport),
+    );
+    console.log(sheetPaths.join('\n'));
+  }
 }
 
 captureScreenshots().catch((error: Error) => {

@@ -6,6 +6,7 @@ export interface ScreenshotOptions {
   filters: string[];
   sizes: ViewportSize[];
   scale: number;
+  textScale: number;
   language: 'en' | 'hi';
   apiUrl?: string;
   previewUrl?: string;
@@ -15,8 +16,9 @@ export function parseOptions(): ScreenshotOptions {
   const {values, positionals} = parseArgs({
     allowPositionals: true,
     options: {
-      sizes: {type: 'string', default: '390x844,1280x800'},
+      sizes: {type: 'string', default: '390x844,360x740,1280x800,600x960'},
       scale: {type: 'string', default: '1'},
+      'text-scale': {type: 'string', default: '1'},
       language: {type: 'string', default: 'en'},
       'api-url': {type: 'string'},
       'preview-url': {type: 'string'},
@@ -33,6 +35,7 @@ export function parseOptions(): ScreenshotOptions {
     filters: positionals,
     sizes: values.sizes.split(',').map(parseSize),
     scale: Number(values.scale),
+    textScale: Number(values['text-scale']),
     language,
     apiUrl: apiUrl && new URL(apiUrl).origin,
     previewUrl: previewUrl && new URL(previewUrl).origin,

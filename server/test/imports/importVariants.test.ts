@@ -168,3 +168,27 @@ test('the template imports as it is', async () => {
 
   expect(body).toMatchObject({createdCount: 1, ignoredColumns: []});
 });
+
+test("the specifications fill the figures on a model's card", async () => {
+  await importLines(
+    `${HEADER},Size: Seating capacity,Economy: ARAI mileage (km/l),Battery: Claimed range (km)`,
+    `${ROW},5,17.4,465`,
+  );
+
+  expect(await server.db.select().from(variants)).toMatchObject([
+    {seatCount: 5, mileageKmpl: 17.4, rangeKm: 465},
+  ]);
+});
+
+test('a specification that is no valid figure keeps the stored one', async () => {
+  await createStoredVariant({seatCount: 5, mileageKmpl: 17});
+
+  await importLines(
+    `${HEADER},Size: Seats,Economy: Mileage (kmpl)`,
+    `${ROW},6 or 7,40 mpg`,
+  );
+
+  expect(await server.db.select().from(variants)).toMatchObject([
+    {seatCount: 5, mileageKmpl: 17},
+  ]);
+});

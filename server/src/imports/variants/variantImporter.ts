@@ -7,6 +7,7 @@ import type {TableRow} from '../csv/readTable.js';
 import {toNameKey} from '../csv/textKeys.js';
 import type {Importer} from '../Importer.js';
 import type {DisplayValues, ImportReport} from '../ImportReport.js';
+import {extractKeyFacts} from './extractKeyFacts.js';
 import {planModels} from './planModels.js';
 import {
   isSpecHeading,
@@ -51,8 +52,7 @@ export const variantImporter: Importer<VariantValues> = {
         continue;
       }
       const stored = storedVariantsByKey.get(key);
-      const variant = buildVariant(model.id, values, stored);
-      variant.specs = mergeSpecs(variant.specs, readSpecs(row, report));
+      const variant = buildVariant(model.id, values, readSpecs(row, report), stored);
       const label = `${values.brandName} ${model.name} ${variant.name} (${variant.fuel}, ${variant.transmission})`;
       const hasChanged = report.addChange(
         {rowNumber, recordType: 'variant', label},
@@ -86,8 +86,7 @@ function getVariantKey(
 
 function buildVariant(
   modelId: string,
-  values: VariantValues,
-  stored: Variant | undefined,
+  values: VariantValues, specs: GroupedSpec[], stored: Variant | undefined,
 ): Variant {
   return {
     id: randomUUID(),
@@ -98,8 +97,9 @@ function buildVariant(
     seatCount: null,
     mileageKmpl: null,
     rangeKm: null,
-    specs: {},
     ...stored,
+...extractKeyFacts(specs),
+specs: mergeSpecs(stored?.specs ?? {}, specs),
     exShowroomPrice: values.exShowroomPrice,
     engineCc: values.engineCc ?? stored?.engineCc ?? null,
     motorKw: values.motorKw ?? stored?.motorKw ?? null,

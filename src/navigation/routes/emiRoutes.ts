@@ -1,5 +1,6 @@
 import {EmiScreen} from '../../screens/emi/EmiScreen';
 import type {StackRoute} from '../routeTypes';
+import {HORIZONTAL_GESTURE_OPTIONS} from './horizontalGestureOptions';
 
 export const emiRoutes: StackRoute[] = [
   {
@@ -7,5 +8,6 @@ export const emiRoutes: StackRoute[] = [
     getComponent: () => EmiScreen,
     path: 'emi',
     parse: {price: Number, isOnRoadPrice: text => text === 'true'},
+    options: HORIZONTAL_GESTURE_OPTIONS,
   },
 ];

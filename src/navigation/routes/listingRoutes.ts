@@ -2,6 +2,7 @@ import {ListingDetailScreen} from '../../screens/listings/ListingDetailScreen';
 import {ListingGalleryScreen} from '../../screens/listings/ListingGalleryScreen';
 import {UsedListingsScreen} from '../../screens/listings/UsedListingsScreen';
 import type {StackRoute} from '../routeTypes';
+import {HORIZONTAL_GESTURE_OPTIONS} from './horizontalGestureOptions';
 
 export const listingRoutes: StackRoute[] = [
   {
@@ -14,7 +15,7 @@ export const listingRoutes: StackRoute[] = [
     getComponent: () => ListingGalleryScreen,
     path: 'l/:listingId/photos',
     parse: {photoIndex: Number},
-    options: {animation: 'fade'},
+    options: {...HORIZONTAL_GESTURE_OPTIONS, animation: 'fade'},
   },
   {
     name: 'UsedListings',

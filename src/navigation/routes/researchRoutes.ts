@@ -1,6 +1,7 @@
 import {ModelDetailScreen} from '../../screens/research/ModelDetailScreen';
 import {ModelGalleryScreen} from '../../screens/research/ModelGalleryScreen';
 import type {StackRoute} from '../routeTypes';
+import {HORIZONTAL_GESTURE_OPTIONS} from './horizontalGestureOptions';
 
 export const researchRoutes: StackRoute[] = [
   {
@@ -13,6 +14,6 @@ export const researchRoutes: StackRoute[] = [
     getComponent: () => ModelGalleryScreen,
     path: 'm/:modelId/photos',
     parse: {photoIndex: Number},
-    options: {animation: 'fade'},
+    options: {...HORIZONTAL_GESTURE_OPTIONS, animation: 'fade'},
   },
 ];

@@ -50,6 +50,7 @@ export function ConfirmDialog({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={handleRequestClose}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
         contentContainerStyle={styles.content}>
         <View

@@ -1,5 +1,6 @@
-import type {ReactNode, Ref} from 'react';
+import {useRef, type ReactNode, type RefObject} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useFocusedInputScroll} from '../hooks/useFocusedInputScroll';
 import {sizes, spacing} from '../theme/metrics';
 import {BottomActionBar} from './BottomActionBar';
 import {KeyboardInsetView} from './KeyboardInsetView';
@@ -8,17 +9,22 @@ interface FormContainerProps {
   children: ReactNode;
   /** Pinned below the fields, and above the keyboard while it is open. */
   footer?: ReactNode;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
 }
 
 export function FormContainer({
   children,
   footer,
-  scrollViewRef,
+  scrollViewRef: callerRef,
 }: FormContainerProps) {
+  const ownRef = useRef<ScrollView>(null);
+  const scrollViewRef = callerRef ?? ownRef;
+  const scrollBindings = useFocusedInputScroll(scrollViewRef);
+
   return (
     <KeyboardInsetView>
       <ScrollView
+        {...scrollBindings}
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>

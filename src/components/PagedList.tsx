@@ -1,16 +1,16 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import type {ListState} from '../hooks/QueryState';
 import {useKeepListAtTop} from '../hooks/useKeepListAtTop';
 import {useRefreshControl} from '../hooks/useRefreshControl';
-import {colors} from '../theme/colors';
 import {spacing} from '../theme/metrics';
 import {Button} from './Button';
 import {MessageState, type MessageStateProps} from './MessageState';
 import {QueryContent} from './QueryContent';
 import {SkeletonRows} from './SkeletonRows';
+import {Spinner} from './Spinner';
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   list: ListState<Item>;
@@ -74,10 +74,7 @@ function PagingFooter({list}: {list: ListState<unknown>}) {
   return (
     <View style={styles.footer}>
       {list.isFetching ? (
-        <ActivityIndicator
-          color={colors.accent}
-          aria-label={t('common.loading')}
-        />
+        <Spinner />
       ) : (
         <Button
           variant="outline"

@@ -1,7 +1,7 @@
 import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../theme/colors';
 import {spacing} from '../theme/metrics';
@@ -58,6 +58,11 @@ function SheetContent({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = insets.bottom + spacing.md;
+
+  // A sheet is not a native window, so nothing else tells a screen reader of it.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   // The sheet takes its height from the scroll content, so the header sticks
   // inside it and the footer overlays a padding of its own height.

@@ -4,7 +4,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   useCallback,
+  useContext,
   useEffect,
+  useId,
   useRef,
   type PropsWithChildren,
   type ReactNode,
@@ -14,9 +16,11 @@ import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
 import {sizes, spacing} from '../theme/metrics';
+import {ModalLayer} from './ModalLayer';
 import {SheetBackground} from './SheetBackground';
 import {SheetHandle} from './SheetHandle';
 import {SheetBackdrop} from './SheetBackdrop';
+import {PushSheetContext} from './SheetStackProvider';
 
 interface SheetModalProps {
   onClose: () => void;
@@ -39,6 +43,8 @@ export function SheetModal({
   const onCloseRef = useRef<(() => void) | null>(null);
   const {width: windowWidth} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const sheetId = useId();
+  const pushSheet = useContext(PushSheetContext);
 
   // The closing animation outlives this component and must not call onClose.
   useEffect(() => {
@@ -58,6 +64,8 @@ export function SheetModal({
       modal?.dismiss();
     };
   }, []);
+
+  useEffect(() => pushSheet?.(sheetId), [pushSheet, sheetId]);
 
   useAndroidBackButton(onClose);
 
@@ -92,15 +100,16 @@ export function SheetModal({
       style={{
         marginHorizontal: Math.max(0, (windowWidth - sizes.formMaxWidth) / 2),
       }}>
-      {children}
+      <ModalLayer sheetId={sheetId}>{children}</ModalLayer>
     </BottomSheetModal>
   );
 }
 
-// aria-modal hides only siblings from VoiceOver, so it goes on the outermost view.
+// The prop hides only siblings from VoiceOver, so it goes on the outermost view.
+// A View ignores its alias, `aria-modal`.
 function SheetContainer({children}: PropsWithChildren) {
   return (
-    <View aria-modal style={styles.container}>
+    <View accessibilityViewIsModal style={styles.container}>
       {children}
     </View>
   );

@@ -24,7 +24,7 @@ export function IosDatePicker({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}>
       <View style={styles.backdrop}>
-        <View aria-modal style={styles.dialog}>
+        <View style={styles.dialog}>
           <DateTimePicker
             mode="date"
             display="inline"

@@ -1,20 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {articlesApi} from '../../api/articlesApi';
 import {IconButton} from '../../components/IconButton';
 import {showToast} from '../../components/showToast';
+import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useIsRestored} from '../../hooks/useIsRestored';
 import {useMediaUri} from '../../hooks/useMediaUri';
 import {selectLibraryEntry} from '../../store/librarySlice';
 import {useAppDispatch, useAppSelector} from '../../store/storeHooks';
-import {colors, type ColorName} from '../../theme/colors';
+import {type ColorName} from '../../theme/colors';
 import {sizes} from '../../theme/metrics';
 import {deleteLibraryEntries} from '../library/deleteLibraryEntries';
 import type {LibraryContent} from '../library/saveLibraryItem';
@@ -67,10 +62,7 @@ export function SaveArticleButton({
 
   return pendingIds.includes(articleId) ? (
     <View style={[styles.progress, style]}>
-      <ActivityIndicator
-        color={colors.accent}
-        aria-label={t('news.save.pending')}
-      />
+      <Spinner label={t('news.save.pending')} />
     </View>
   ) : (
     <IconButton

@@ -1,16 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  View,
-  type LayoutRectangle,
-} from 'react-native';
+import {StyleSheet, View, type LayoutRectangle} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {usePendingAction} from '../../hooks/usePendingAction';
 import {colors} from '../../theme/colors';
@@ -47,11 +43,7 @@ export function PhotoGallery({
         onBack={onClose}
         trailing={
           share.isPending ? (
-            <ActivityIndicator
-              color={colors.accent}
-              aria-label={t('common.loading')}
-              style={styles.spinner}
-            />
+            <Spinner style={styles.spinner} />
           ) : (
             <IconButton
               icon="share"

@@ -65,6 +65,7 @@ export function PhoneStep({
         prefix={COUNTRY_CODE}
         keyboardType="phone-pad"
         autoComplete="tel-national"
+        textContentType="telephoneNumber"
         value={text}
         onChangeText={handleChangeText}
         onSubmitEditing={submission.runAction}

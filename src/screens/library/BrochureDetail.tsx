@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {catalogueApi} from '../../api/catalogueApi';
 import {IconButton} from '../../components/IconButton';
 import {
@@ -9,12 +9,12 @@ import {
 import {QueryContent} from '../../components/QueryContent';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {showToast} from '../../components/showToast';
+import {Spinner} from '../../components/Spinner';
 import {getEntryFilePath} from '../../features/library/libraryPaths';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import {useServices} from '../../hooks/useServices';
 import {selectLibraryEntry} from '../../store/librarySlice';
 import {useAppSelector} from '../../store/storeHooks';
-import {colors} from '../../theme/colors';
 import {BrochureProgress} from './BrochureProgress';
 import {PdfViewer} from './PdfViewer';
 import {shareBrochure} from './shareBrochure';
@@ -72,10 +72,9 @@ export function BrochureDetail({modelId, onBack}: BrochureDetailProps) {
         <QueryContent
           query={query}
           skeleton={
-            <ActivityIndicator
+            <Spinner
               size="large"
-              color={colors.accent}
-              aria-label={t('common.loading')}
+
               style={styles.spinner}
             />
           }

@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {MessageState} from '../../components/MessageState';
+import {Spinner} from '../../components/Spinner';
 import type {WebViewHandle} from '../../device/WebViewProps';
 import {useServices} from '../../hooks/useServices';
-import {colors} from '../../theme/colors';
 
 const VIEWER_PAGE_PATH = 'pdf-viewer/index.html';
 
@@ -54,10 +54,9 @@ export function PdfViewer({path, title}: PdfViewerProps) {
         style={styles.viewer}
       />
       {status === 'loading' && (
-        <ActivityIndicator
+        <Spinner
           size="large"
-          color={colors.accent}
-          aria-label={t('common.loading')}
+
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {ChoiceChips} from '../../../components/ChoiceChips';
 import {TextField} from '../../../components/TextField';
 import {FUELS} from '../../../domain/fuels';
@@ -18,6 +20,7 @@ export function DetailsStep() {
   const {t} = useTranslation();
   const year = useNumberField('year');
   const kmDriven = useNumberField('kmDriven');
+  const kmDrivenRef = useRef<TextInput>(null);
   const fuel = useListingField('fuel');
   const owners = useListingField('owners');
   const vehicleType = useWatch<ListingFormValues, 'vehicleType'>({
@@ -30,9 +33,16 @@ export function DetailsStep() {
     <>
       <VehicleFields />
       <FieldRow>
-        <TextField {...year} placeholder={t('sell.placeholders.year')} />
+        <TextField
+          {...year}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => kmDrivenRef.current?.focus()}
+          placeholder={t('sell.placeholders.year')}
+        />
         <TextField
           {...kmDriven}
+          ref={kmDrivenRef}
           placeholder={t('sell.placeholders.kmDriven')}
         />
       </FieldRow>

@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {renderScreenLayout} from './renderScreenLayout';
 import type {TabParamList} from './routeTypes';
 import {TabBar} from './TabBar';
 import {tabRoutes, type TabRoute} from './tabRoutes';
@@ -10,7 +11,10 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs() {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}>
       {tabRoutes.map(renderTab)}
     </Tab.Navigator>
   );

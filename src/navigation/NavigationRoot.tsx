@@ -5,6 +5,8 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import {useMemo} from 'react';
+import {ModalLayer} from '../components/ModalLayer';
+import {SheetStackProvider} from '../components/SheetStackProvider';
 import {ToastHost} from '../components/ToastHost';
 import {LibraryProvider} from '../features/library/LibraryProvider';
 import {LiveUpdatesProvider} from '../features/liveUpdates/LiveUpdatesProvider';
@@ -12,6 +14,7 @@ import {SignInProvider} from '../features/signIn/SignInProvider';
 import {SignInSheet} from '../features/signIn/SignInSheet';
 import {useConnectivityMonitor} from '../hooks/useConnectivityMonitor';
 import {useServices} from '../hooks/useServices';
+import {useStorageFailureToast} from '../hooks/useStorageFailureToast';
 import {colors} from '../theme/colors';
 import {createLinking} from './createLinking';
 import {RootStack} from './RootStack';
@@ -25,18 +28,23 @@ export function NavigationRoot() {
   const {appLinks} = useServices().device;
   const linking = useMemo(() => createLinking(appLinks), [appLinks]);
   useConnectivityMonitor();
+  useStorageFailureToast();
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <SignInProvider>
-        <BottomSheetModalProvider>
-          <LiveUpdatesProvider>
-            <LibraryProvider>
-              <RootStack />
-            </LibraryProvider>
-          </LiveUpdatesProvider>
-          <SignInSheet />
-        </BottomSheetModalProvider>
+        <SheetStackProvider>
+          <BottomSheetModalProvider>
+            <LiveUpdatesProvider>
+              <LibraryProvider>
+                <ModalLayer>
+                  <RootStack />
+                </ModalLayer>
+              </LibraryProvider>
+            </LiveUpdatesProvider>
+            <SignInSheet />
+          </BottomSheetModalProvider>
+        </SheetStackProvider>
       </SignInProvider>
       <ToastHost />
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {MainTabs} from './MainTabs';
+import {renderScreenLayout} from './renderScreenLayout';
 import type {RootParamList, StackRoute} from './routeTypes';
 import {stackRoutes} from './stackRoutes';
 
@@ -7,7 +8,9 @@ const Stack = createNativeStackNavigator<RootParamList>();
 
 export function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{headerShown: false}}>
       <Stack.Screen name="Tabs" component={MainTabs} />
       {stackRoutes.map(renderRoute)}
     </Stack.Navigator>

@@ -16,6 +16,7 @@ import type {DeviceServices} from '../device/DeviceServices';
 import {createRootReducer, type RootState} from './createRootReducer';
 import {createSellDraftMiddleware} from './createSellDraftMiddleware';
 import {isSessionEnded, sessionExpired, signedIn} from './sessionSlice';
+import {storageWriteFailed} from './storageStatusSlice';
 
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
 
@@ -51,7 +52,9 @@ export function createAppStore(
   };
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(device.keyValueStorage),
+    reducer: createRootReducer(device.keyValueStorage, () =>
+      store.dispatch(storageWriteFailed()),
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: services},

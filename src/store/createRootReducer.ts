@@ -12,13 +12,17 @@ import {responseCacheSlice} from './responseCacheSlice';
 import {sellDraftSlice} from './sellDraftSlice';
 import {sessionSlice} from './sessionSlice';
 import {shortlistSlice} from './shortlistSlice';
+import {storageStatusSlice} from './storageStatusSlice';
 
 /** Raise it, and pass `migrate` to `persistReducer`, when a stored shape changes. */
 const STORAGE_FORMAT_VERSION = 1;
 
 const CACHE_WRITE_INTERVAL_MS = 500;
 
-export function createRootReducer(keyValueStorage: KeyValueStorage) {
+export function createRootReducer(
+  keyValueStorage: KeyValueStorage,
+  onWriteFailure: () => void,
+) {
   const storage = createRetryingStorage(keyValueStorage);
 
   /** Each slice has its own storage key, so that a fault in one cannot erase another. */
@@ -33,6 +37,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage) {
         storage,
         version: STORAGE_FORMAT_VERSION,
         timeout: 0,
+        writeFailHandler: onWriteFailure,
         throttle,
       },
       slice.reducer,
@@ -42,6 +47,7 @@ export function createRootReducer(keyValueStorage: KeyValueStorage) {
   return combineReducers({
     api: baseApi.reducer,
     connectivity: connectivitySlice.reducer,
+    storageStatus: storageStatusSlice.reducer,
     compare: persistSlice(compareSlice),
     library: persistSlice(librarySlice),
     messageDrafts: persistSlice(messageDraftsSlice),

@@ -36,6 +36,7 @@ export const responseCacheSlice = createSlice({
             : takeWithinLimit([{...payload, sizeBytes}, ...others]),
       };
     },
+    responsesCleared: () => initialState,
     responseRemoved: (state, action: PayloadAction<string>) => ({
       responses: omitResponse(state, action.payload),
     }),
@@ -44,7 +45,8 @@ export const responseCacheSlice = createSlice({
     builder.addMatcher(isSessionEnded, () => initialState),
 });
 
-export const {responseStored, responseRemoved} = responseCacheSlice.actions;
+export const {responseStored, responseRemoved, responsesCleared} =
+  responseCacheSlice.actions;
 
 /** Reads past the Immer draft, which would otherwise wrap every entry in a proxy. */
 function omitResponse(

@@ -4,8 +4,7 @@ import {IconButton} from '../../components/IconButton';
 import {QueryContent} from '../../components/QueryContent';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {showToast} from '../../components/showToast';
-import {useServices} from '../../hooks/useServices';
+import {useShareLink} from '../../hooks/useShareLink';
 import {ArticleSkeleton} from './ArticleSkeleton';
 import {ArticleWebView} from './ArticleWebView';
 import {SaveArticleButton} from './SaveArticleButton';
@@ -20,15 +19,9 @@ interface ArticleDetailProps {
 export function ArticleDetail({articleId, onBack}: ArticleDetailProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {shareSheet} = useServices().device;
+  const shareLink = useShareLink();
   const query = useArticlePage(articleId);
   const page = query.data;
-
-  function shareLink(url: string, message: string): Promise<void> {
-    return shareSheet
-      .shareLink({url, message})
-      .catch(() => showToast('error', t('news.shareFailed')));
-  }
 
   return (
     <>
@@ -42,7 +35,9 @@ export function ArticleDetail({articleId, onBack}: ArticleDetailProps) {
               <IconButton
                 icon="share"
                 label={t('news.share')}
-                onPress={() => shareLink(page.shareUrl, page.title)}
+                onPress={() =>
+                  shareLink({url: page.shareUrl, message: page.title})
+                }
               />
             </>
           )

@@ -26,7 +26,7 @@ export function CompareShortcut({model, variantId}: CompareShortcutProps) {
         if (isRestored && !isCompared) {
           addVariant(variantId);
         }
-        navigation.navigate('Compare');
+        navigation.navigate('Compare', undefined, {pop: true});
       }}
     />
   );

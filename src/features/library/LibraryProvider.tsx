@@ -59,7 +59,7 @@ export function LibraryProvider({children}: {children: ReactNode}) {
 
   function openLibrary(): void {
     setIsFullDialogOpen(false);
-    navigation.navigate('OfflineLibrary');
+    navigation.navigate('OfflineLibrary', undefined, {pop: true});
   }
 
   return (

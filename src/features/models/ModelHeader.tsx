@@ -4,7 +4,7 @@ import type {Schemas} from '../../api/apiTypes';
 import {DetailHeader} from '../../components/DetailHeader';
 import {IconButton} from '../../components/IconButton';
 import {createModelSnapshot} from '../../domain/vehicleSnapshot';
-import {useServices} from '../../hooks/useServices';
+import {useShareLink} from '../../hooks/useShareLink';
 import {ShortlistButton} from '../shortlist/ShortlistButton';
 
 interface ModelHeaderProps extends Omit<
@@ -16,7 +16,7 @@ interface ModelHeaderProps extends Omit<
 
 export function ModelHeader({model, ...headerProps}: ModelHeaderProps) {
   const {t} = useTranslation();
-  const {shareSheet} = useServices().device;
+  const shareLink = useShareLink();
   const name = `${model.brandName} ${model.name}`;
   const variant = headerProps.isSolid ? 'plain' : 'overlay';
   return (
@@ -34,7 +34,7 @@ export function ModelHeader({model, ...headerProps}: ModelHeaderProps) {
             variant={variant}
             label={t('model.share')}
             onPress={() =>
-              shareSheet.shareLink({
+              shareLink({
                 url: model.shareUrl,
                 message: t('model.shareMessage', {name}),
               })

@@ -16,6 +16,9 @@ export const common = {
   photoPosition: 'Photo {{position}} of {{total}}',
   offline: 'Offline',
   updated: 'Updated {{time}}',
+  shareFailed: "Couldn't share this. Please try again.",
+  storageFailed:
+    "Couldn't save on this phone. Free up some space, or your changes may be lost.",
   disclaimer: 'General information only, not advice.',
   estimateDisclaimer: 'An estimate for general information, not advice.',
 } as const;

@@ -43,7 +43,6 @@ export const listings = {
     browse: 'Browse used vehicles',
     share: 'Share',
     shareMessage: '{{title}} for {{price}} in {{city}}, on Pahiya',
-    shareFailed: "Couldn't share this listing",
     contactSeller: 'Contact seller',
     contactOffline: 'Connect to the internet to contact the seller.',
     km: 'km',

@@ -6,5 +6,9 @@ export const navigation = {
     News: 'News',
     More: 'More',
   },
+  failure: {
+    title: "Couldn't show this screen",
+    message: 'Something went wrong. Try again, or go back.',
+  },
   loadMore: 'Show more',
 } as const;

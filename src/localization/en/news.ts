@@ -6,7 +6,6 @@ export const news = {
   relatedModels: 'In this story',
   browse: 'Browse news',
   share: 'Share story',
-  shareFailed: "Couldn't share this story. Please try again.",
   linkFailed: "Couldn't open this link.",
   listErrorTitle: "Couldn't load the stories",
   articleErrorTitle: "Couldn't load this story",

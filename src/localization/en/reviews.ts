@@ -13,6 +13,7 @@ export const reviews = {
   emptyMessage: 'Own one? Be the first to tell others what it is like.',
   ownEmptyMessage:
     'Find the car or bike you own and tell others what it is like.',
+  signInToWrite: 'Sign in to write your review.',
   signedOutMessage: 'Sign in to see and edit the reviews you have written.',
   errorTitle: "Couldn't load the reviews",
   formErrorTitle: "Couldn't open the review form",

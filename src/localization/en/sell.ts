@@ -87,6 +87,7 @@ export const sell = {
   draft: {
     saved: 'Draft saved on this phone',
     discard: 'Discard draft',
+    unsaved: "Draft couldn't be saved on this phone",
     discardTitle: 'Discard this draft?',
     discardMessage: 'The details and photos you added will be cleared.',
   },

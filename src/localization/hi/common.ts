@@ -19,6 +19,9 @@ export const common: Translation<typeof english> = {
   photoPosition: '{{total}} में से फ़ोटो {{position}}',
   offline: 'ऑफ़लाइन',
   updated: 'आख़िरी अपडेट: {{time}}',
+  shareFailed: 'शेयर नहीं हो पाया। फिर कोशिश करें।',
+  storageFailed:
+    'फ़ोन में सेव नहीं हो पाया। कुछ जगह खाली करें, नहीं तो आपके बदलाव मिट सकते हैं।',
   disclaimer: 'यह सिर्फ़ सामान्य जानकारी है, सलाह नहीं।',
   estimateDisclaimer: 'यह अनुमान सिर्फ़ जानकारी के लिए है, सलाह नहीं।',
 };

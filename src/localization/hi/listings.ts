@@ -45,7 +45,6 @@ export const listings: Translation<typeof english> = {
     browse: 'पुरानी गाड़ियाँ देखें',
     share: 'शेयर करें',
     shareMessage: 'Pahiya पर {{title}}, {{city}} में {{price}} की',
-    shareFailed: 'विज्ञापन शेयर नहीं हो पाया',
     contactSeller: 'विक्रेता से बात करें',
     contactOffline: 'विक्रेता से बात करने के लिए इंटरनेट से जुड़ें।',
     km: 'किमी',

@@ -9,7 +9,6 @@ export const news: Translation<typeof english> = {
   relatedModels: 'इस लेख की गाड़ियाँ',
   browse: 'ख़बरें देखें',
   share: 'लेख शेयर करें',
-  shareFailed: 'लेख शेयर नहीं हो पाया। फिर कोशिश करें।',
   linkFailed: 'यह लिंक नहीं खुल पाया।',
   listErrorTitle: 'लेख लोड नहीं हो पाए',
   articleErrorTitle: 'यह लेख लोड नहीं हो पाया',

@@ -15,6 +15,7 @@ export const reviews: Translation<typeof english> = {
   emptyTitle: 'अभी कोई रिव्यू नहीं',
   emptyMessage: 'आपके पास यह गाड़ी है? सबसे पहले अपना अनुभव बताएँ।',
   ownEmptyMessage: 'अपनी कार या बाइक खोजें और दूसरों को अपना अनुभव बताएँ।',
+  signInToWrite: 'अपना रिव्यू लिखने के लिए साइन इन करें।',
   signedOutMessage: 'अपने रिव्यू देखने और बदलने के लिए साइन इन करें।',
   errorTitle: 'रिव्यू लोड नहीं हो पाए',
   formErrorTitle: 'रिव्यू फ़ॉर्म नहीं खुल पाया',

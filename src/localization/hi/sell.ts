@@ -90,6 +90,7 @@ export const sell: Translation<typeof english> = {
   draft: {
     saved: 'ड्राफ़्ट इस फ़ोन में सेव है',
     discard: 'ड्राफ़्ट हटाएँ',
+    unsaved: 'ड्राफ़्ट इस फ़ोन में सेव नहीं हो पाया',
     discardTitle: 'यह ड्राफ़्ट हटाएँ?',
     discardMessage: 'आपकी भरी हुई जानकारी और जोड़ी हुई फ़ोटो हट जाएँगी।',
   },

@@ -17,6 +17,7 @@ interface EnquiryDetailProps {
 /** Failures that a retry cannot change. */
 const REFUSAL_CODES = [
   'NOT_FOUND',
+  'VALIDATION_FAILED',
   'LISTING_UNAVAILABLE',
   'ENQUIRY_BLOCKED',
   'OWN_CONTENT',
@@ -37,7 +38,12 @@ export function EnquiryDetail({target, onBack}: EnquiryDetailProps) {
         <MessageState
           icon="speaker-notes-off"
           title={t('enquiries.unavailableTitle')}
-          message={getErrorMessage(query.error)}
+          message={
+            // Only a malformed link fails validation.
+            query.error.errorCode === 'VALIDATION_FAILED'
+              ? t('errors.codes.NOT_FOUND')
+              : getErrorMessage(query.error)
+          }
           action={onBack && {label: t('common.back'), onPress: onBack}}
         />
       </>

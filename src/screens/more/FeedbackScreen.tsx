@@ -25,7 +25,8 @@ export function FeedbackScreen({route, navigation}: ScreenProps<'Feedback'>) {
   const [createFeedback, {error, isSuccess}] =
     feedbackApi.useCreateFeedbackMutation();
   const {control, handleSubmit, formState} = useForm({
-    defaultValues: {text: route.params?.text ?? ''},
+    // A link that repeats the parameter delivers an array.
+    defaultValues: {text: String(route.params?.text ?? '')},
   });
   const {field, fieldState} = useController({
     control,

@@ -6,7 +6,9 @@ import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SkeletonRows} from '../../components/SkeletonRows';
+import {SignedOutState} from '../../features/signIn/SignedOutState';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {ReviewForm} from './ReviewForm';
 
@@ -17,10 +19,11 @@ export function WriteReviewScreen({
 }: ScreenProps<'WriteReview'>) {
   const {t} = useTranslation();
   const {modelId} = route.params;
+  const isGuest = useCurrentUser() === null;
   const ownReview = useCachedQuery(
     reviewsApi.endpoints.findOwnReview,
     modelId,
-    {isPersisted: false},
+    {skip: isGuest, isPersisted: false},
   );
   // Held here, so that a refetch or an expired session cannot unmount the typed text.
   const [initialReview, setInitialReview] = useState<
@@ -36,12 +39,19 @@ export function WriteReviewScreen({
         title={t(initialReview ? 'reviews.editTitle' : 'reviews.write')}
         onBack={navigation.goBack}
       />
-      <QueryContent
-        query={{...ownReview, data: initialReview}}
-        skeleton={<SkeletonRows photoPosition="none" rowCount={2} />}
-        errorTitle={t('reviews.formErrorTitle')}>
-        {review => <ReviewForm modelId={modelId} review={review} />}
-      </QueryContent>
+      {isGuest && initialReview === undefined ? (
+        <SignedOutState
+          icon="star-border"
+          message={t('reviews.signInToWrite')}
+        />
+      ) : (
+        <QueryContent
+          query={{...ownReview, data: initialReview}}
+          skeleton={<SkeletonRows photoPosition="none" rowCount={2} />}
+          errorTitle={t('reviews.formErrorTitle')}>
+          {review => <ReviewForm modelId={modelId} review={review} />}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

@@ -22,6 +22,9 @@ export function NewListingForm({onPublished}: NewListingFormProps) {
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const hasDraft = useAppSelector(state => state.sellDraft.draft !== null);
+  const hasWriteFailed = useAppSelector(
+    state => state.storageStatus.hasWriteFailed,
+  );
   const {draftId, controller} = useDraftForm();
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
 
@@ -49,7 +52,7 @@ export function NewListingForm({onPublished}: NewListingFormProps) {
                 variant="caption"
                 color="textSecondary"
                 style={styles.draftText}>
-                {t('sell.draft.saved')}
+                {t(hasWriteFailed ? 'sell.draft.unsaved' : 'sell.draft.saved')}
               </AppText>
               <TextLink
                 variant="label"

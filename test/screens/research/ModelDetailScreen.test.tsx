@@ -75,3 +75,12 @@ test('says so when the model does not exist', async () => {
 
   expect(await screen.findByText('Model not found')).toBeOnTheScreen();
 });
+
+test('says so when the share sheet fails to open', async () => {
+  const {device} = await openModel();
+  device.shareSheet.setFailing(true);
+
+  await userEvent.press(screen.getByRole('button', {name: /^Share/}));
+
+  expect(await screen.findByText(/^Couldn't share this/)).toBeOnTheScreen();
+});

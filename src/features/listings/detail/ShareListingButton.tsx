@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../../components/IconButton';
-import {showToast} from '../../../components/showToast';
-import {useServices} from '../../../hooks/useServices';
+import {useShareLink} from '../../../hooks/useShareLink';
 import {useListingLabels} from '../useListingLabels';
 import type {ListingProps} from './ListingProps';
 
@@ -14,7 +13,7 @@ export function ShareListingButton({
   variant,
 }: ShareListingButtonProps) {
   const {t} = useTranslation();
-  const {shareSheet} = useServices().device;
+  const shareLink = useShareLink();
   const {title, shortPrice, cityName} = useListingLabels(listing);
 
   function shareListing(): void {
@@ -23,9 +22,7 @@ export function ShareListingButton({
       price: shortPrice,
       city: cityName,
     });
-    shareSheet
-      .shareLink({url: listing.shareUrl, message})
-      .catch(() => showToast('error', t('listings.detail.shareFailed')));
+    shareLink({url: listing.shareUrl, message});
   }
 
   return listing.status === 'live' ? (

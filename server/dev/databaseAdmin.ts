@@ -53,7 +53,7 @@ function getDatabaseName(url: string): string {
   return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 
-function replaceDatabaseName(url: string, name: string): string {
+export function replaceDatabaseName(url: string, name: string): string {
   const result = new URL(url);
   result.pathname = name;
   return result.href;

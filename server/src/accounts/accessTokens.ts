@@ -1,11 +1,11 @@
 import {errors, jwtVerify, SignJWT} from 'jose';
 import {MINUTE_MS} from '../calendar.js';
-import type {AppContext} from '../context.js';
+import type {AppContext, Clock, ServerSettings} from '../context.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 
 export function createAccessToken(
-  context: AppContext,
+  context: {clock: Clock; settings: Pick<ServerSettings, 'authSecret'>},
   sessionId: string,
 ): Promise<string> {
   return new SignJWT()

@@ -11,8 +11,9 @@ function buildReleaseBundle(platform: string): void {
   const bundlePath = `${outputDirectory}/index.bundle`;
   const sourceMapPath = `${bundlePath}.map`;
   mkdirSync(outputDirectory, {recursive: true});
+  // Gradle and Xcode do not minify a bundle that Hermes compiles.
   execSync(
-    `react-native bundle --platform ${platform} --dev false --entry-file index.js` +
+    `react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js` +
       ` --bundle-output ${bundlePath} --sourcemap-output ${sourceMapPath} --assets-dest ${outputDirectory}`,
     {stdio: 'inherit'},
   );

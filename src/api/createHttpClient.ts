@@ -1,4 +1,5 @@
 import axios, {isAxiosError, type AxiosError, type AxiosInstance} from 'axios';
+import {addConditionalRequests} from './addConditionalRequests';
 import type {SessionTokens, TokenStore} from './createTokenStore';
 
 declare module 'axios' {
@@ -40,6 +41,9 @@ export function createHttpClient({
       await tokenStore.saveTokens(freshTokens);
     }
   }
+
+  // Axios runs request interceptors last to first, so this one sees the token.
+  addConditionalRequests(client);
 
   client.interceptors.request.use(async config => {
     const tokens = config.isPublic

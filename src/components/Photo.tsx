@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {
   Image,
   StyleSheet,
@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useImageFailure} from '../hooks/useImageFailure';
 import {colors} from '../theme/colors';
 import {PHOTO_ASPECT_RATIO} from '../theme/metrics';
 import {Icon} from './Icon';
@@ -30,9 +31,7 @@ export function Photo({
   style,
   children,
 }: PhotoProps) {
-  // Stores the URI, not a flag, because lists recycle this component.
-  const [failedUri, setFailedUri] = useState<string>();
-  const hasFailed = Boolean(uri) && uri === failedUri;
+  const {hasFailed, handleError} = useImageFailure(uri);
 
   return (
     <View style={[styles.frame, {aspectRatio, borderRadius}, style]}>
@@ -49,7 +48,7 @@ export function Photo({
           source={{uri}}
           alt={accessibilityLabel}
           resizeMode="cover"
-          onError={() => setFailedUri(uri)}
+          onError={handleError}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -12,6 +12,7 @@ interface TextLinkProps {
   icon?: IconName;
   color?: ColorName;
   variant?: TextVariant;
+  isDisabled?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
 }
@@ -22,13 +23,15 @@ export function TextLink({
   icon,
   color = 'accent',
   variant = 'body',
+  isDisabled = false,
   accessibilityLabel = label,
 }: TextLinkProps) {
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.link}>
+      style={[styles.link, isDisabled && styles.disabled]}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText
         variant={variant}
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
   },
+  disabled: {opacity: 0.45},
   label: {flexShrink: 1},
 });

@@ -4,7 +4,6 @@ import {AppState} from 'react-native';
 import {baseApi} from '../api/baseApi';
 import {healthApi} from '../api/healthApi';
 import {useAppDispatch, useAppSelector} from '../store/storeHooks';
-import {useIsOffline} from './useIsOffline';
 import {useServices} from './useServices';
 
 const PROBE_INTERVAL_MS = 5_000;
@@ -13,7 +12,9 @@ const PROBE_INTERVAL_MS = 5_000;
 export function useConnectivityMonitor(): void {
   const dispatch = useAppDispatch();
   const {device, flushStorage} = useServices();
-  const isOffline = useIsOffline();
+  const isRefreshPending = useAppSelector(
+    state => state.connectivity.isRefreshPending,
+  );
   const isInForeground = useAppSelector(state => state.api.config.focused);
 
   useEffect(
@@ -43,7 +44,7 @@ export function useConnectivityMonitor(): void {
   );
 
   useEffect(() => {
-    if (!isOffline || !isInForeground) {
+    if (!isRefreshPending || !isInForeground) {
       return;
     }
     const timer = setInterval(async () => {
@@ -57,5 +58,5 @@ export function useConnectivityMonitor(): void {
       }
     }, PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [dispatch, isOffline, isInForeground]);
+  }, [dispatch, isRefreshPending, isInForeground]);
 }

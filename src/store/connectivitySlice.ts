@@ -5,12 +5,22 @@ import {baseApi} from '../api/baseApi';
 /** The device's network status sets this first; the outcome of real requests overrides it. */
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: {isOffline: false},
+  initialState: {
+    isOffline: false,
+    /** Stays true until the open queries refetch; one request's success is not enough. */
+    isRefreshPending: false,
+  },
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(baseApi.internalActions.onOffline, () => ({isOffline: true}))
-      .addCase(baseApi.internalActions.onOnline, () => ({isOffline: false}))
+      .addCase(baseApi.internalActions.onOffline, () => ({
+        isOffline: true,
+        isRefreshPending: true,
+      }))
+      .addCase(baseApi.internalActions.onOnline, () => ({
+        isOffline: false,
+        isRefreshPending: false,
+      }))
       .addMatcher(isFulfilled, (state, action) => {
         if (isApiAction(action)) {
           state.isOffline = false;
@@ -19,6 +29,7 @@ export const connectivitySlice = createSlice({
       .addMatcher(isRejectedWithValue, (state, action) => {
         if (isApiAction(action)) {
           state.isOffline = isConnectionFailure(toApiFailure(action.payload));
+          state.isRefreshPending ||= state.isOffline;
         }
       }),
 });

@@ -1,12 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {baseApi} from '../../src/api/baseApi';
 import {Photo} from '../../src/components/Photo';
 import {renderComponent} from './renderComponent';
 
 function renderFailedPhoto() {
-  renderComponent(
+  const {store} = renderComponent(
     <Photo uri="file:///missing.jpg" accessibilityLabel="Creta" />,
   );
   fireEvent(screen.getByLabelText('Creta'), 'error');
+  return store;
 }
 
 test('removes an image that failed to load', () => {
@@ -21,4 +23,13 @@ test('loads a new uri after a failure', () => {
   screen.rerender(<Photo uri="file:///swift.jpg" accessibilityLabel="Swift" />);
 
   expect(screen.getByLabelText('Swift')).toBeOnTheScreen();
+});
+
+test('loads a failed image again on reconnect', () => {
+  const store = renderFailedPhoto();
+  act(() => store.dispatch(baseApi.internalActions.onOffline()));
+
+  act(() => store.dispatch(baseApi.internalActions.onOnline()));
+
+  expect(screen.getByLabelText('Creta')).toBeOnTheScreen();
 });

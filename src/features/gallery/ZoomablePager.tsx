@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View, type ImageProps} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import {useImageFailure} from '../../hooks/useImageFailure';
 import {useMediaUri} from '../../hooks/useMediaUri';
 import type {AlbumPhoto} from './Album';
 import {usePagerGestures} from './usePagerGestures';
@@ -47,21 +48,15 @@ export function ZoomablePager({
                   ]}>
                   <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
                     {/* The carousel's cached size shows until the full-size photo covers it. */}
-                    <Image
-                      source={{uri: getMediaUri(url, 'hero')}}
-                      resizeMode="contain"
-                      style={StyleSheet.absoluteFill}
-                    />
+                    <PageImage uri={getMediaUri(url, 'hero')} />
                     {pageIndex === index && (
-                      <Image
-                        source={{uri: getMediaUri(url, 'full')}}
+                      <PageImage
+                        uri={getMediaUri(url, 'full')}
                         alt={t('common.photoPosition', {
                           position: pageIndex + 1,
                           total: photos.length,
                         })}
-                        resizeMode="contain"
                         resizeMethod="none"
-                        style={StyleSheet.absoluteFill}
                       />
                     )}
                   </Animated.View>
@@ -71,6 +66,19 @@ export function ZoomablePager({
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+function PageImage({uri, ...imageProps}: ImageProps & {uri: string}) {
+  const {hasFailed, handleError} = useImageFailure(uri);
+  return hasFailed ? null : (
+    <Image
+      {...imageProps}
+      source={{uri}}
+      resizeMode="contain"
+      onError={handleError}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
@@ -7,6 +7,7 @@ import {limits} from '../../api/generated/limits';
 import {reportsApi} from '../../api/reportsApi';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {OptionRow} from '../../components/OptionRow';
 import {Sheet} from '../../components/Sheet';
@@ -46,6 +47,8 @@ function OpenReportSheet({
   const [createReport, {error}] = reportsApi.useCreateReportMutation();
   const [reason, setReason] = useState<Report['reason']>();
   const {control, getValues} = useForm({defaultValues: {comment: ''}});
+  const hasComment = useWatch({control, name: 'comment'}).trim() !== '';
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   async function submitReport(chosenReason: Report['reason']): Promise<void> {
     const result = await createReport({
@@ -62,7 +65,8 @@ function OpenReportSheet({
   return (
     <Sheet
       isOpen
-      onClose={onClose}
+      onClose={hasComment ? () => setIsConfirmingDiscard(true) : onClose}
+      isSwipeToCloseEnabled={!hasComment}
       title={t(`reports.title.${target.targetType}`)}
       footer={
         <>
@@ -102,6 +106,16 @@ function OpenReportSheet({
             maxLength={limits.ReportInput.comment.maxLength}
           />
         )}
+      />
+      <ConfirmDialog
+        isDestructive
+        isOpen={isConfirmingDiscard}
+        title={t('reports.discardTitle')}
+        message={t('reports.discardMessage')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </Sheet>
   );

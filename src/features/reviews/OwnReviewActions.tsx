@@ -7,6 +7,7 @@ import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {showToast} from '../../components/showToast';
 import {TextLink} from '../../components/TextLink';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useIsOffline} from '../../hooks/useIsOffline';
 
 interface OwnReviewActionsProps {
   review: Schemas['Review'];
@@ -15,6 +16,7 @@ interface OwnReviewActionsProps {
 export function OwnReviewActions({review}: OwnReviewActionsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const getErrorMessage = useErrorMessage();
   const [deleteReview] = reviewsApi.useDeleteReviewMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -39,6 +41,7 @@ export function OwnReviewActions({review}: OwnReviewActionsProps) {
       <TextLink
         label={t('reviews.delete')}
         color="danger"
+        isDisabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog

@@ -5,6 +5,7 @@ import type {Schemas} from '../../api/apiTypes';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {TextLink} from '../../components/TextLink';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme/metrics';
@@ -59,6 +60,7 @@ export function ReviewCard({review, heading}: ReviewCardProps) {
           />
         )}
       </View>
+      {review.isOwn && <OfflineNotice message={t('reviews.deleteOffline')} />}
       <ReportSheet
         target={
           isReporting ? {targetType: 'review', targetId: review.id} : undefined

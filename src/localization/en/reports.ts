@@ -17,5 +17,7 @@ export const reports = {
   comment: 'Details (optional)',
   send: 'Send report',
   sent: 'Thank you. Our team will check this.',
+  discardTitle: 'Discard this report?',
+  discardMessage: 'The details that you typed will be lost.',
   offline: 'Connect to the internet to send a report.',
 } as const;

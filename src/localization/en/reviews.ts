@@ -32,6 +32,7 @@ export const reviews = {
   discardMessage: 'What you have written here will be lost.',
   edit: 'Edit',
   delete: 'Delete',
+  deleteOffline: 'Connect to the internet to delete this review.',
   deleteTitle: 'Delete your review?',
   deleteMessage: "It will be removed for everyone. This can't be undone.",
   deleteConfirm: 'Delete review',

@@ -19,5 +19,7 @@ export const reports: Translation<typeof english> = {
   comment: 'और जानकारी (ज़रूरी नहीं)',
   send: 'रिपोर्ट भेजें',
   sent: 'धन्यवाद। हमारी टीम इसकी जाँच करेगी।',
+  discardTitle: 'यह रिपोर्ट छोड़ दें?',
+  discardMessage: 'आपकी लिखी हुई जानकारी मिट जाएगी।',
   offline: 'रिपोर्ट भेजने के लिए इंटरनेट से जुड़ें।',
 };

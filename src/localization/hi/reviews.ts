@@ -33,6 +33,7 @@ export const reviews: Translation<typeof english> = {
   discardMessage: 'आपने यहाँ जो लिखा है वह मिट जाएगा।',
   edit: 'बदलें',
   delete: 'हटाएँ',
+  deleteOffline: 'यह रिव्यू हटाने के लिए इंटरनेट से जुड़ें।',
   deleteTitle: 'अपना रिव्यू हटाएँ?',
   deleteMessage: 'यह सबके लिए हट जाएगा और वापस नहीं आएगा।',
   deleteConfirm: 'रिव्यू हटाएँ',

@@ -13,6 +13,7 @@ interface MenuRowProps {
   value?: string;
   count?: number;
   isDestructive?: boolean;
+  isDisabled?: boolean;
 }
 
 export function MenuRow({
@@ -22,12 +23,14 @@ export function MenuRow({
   value,
   count = 0,
   isDestructive = false,
+  isDisabled = false,
 }: MenuRowProps) {
   return (
     <Touchable
       aria-label={[label, value, count].filter(Boolean).join(', ')}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.row}>
+      style={[styles.row, isDisabled && styles.disabled]}>
       <IconCircle
         icon={icon}
         diameter={38}
@@ -58,5 +61,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 8,
   },
+  disabled: {opacity: 0.45},
   label: {flex: 1},
 });

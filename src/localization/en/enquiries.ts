@@ -52,6 +52,7 @@ export const enquiries = {
   reportLastMessage: 'Report their last message',
   block: 'Block',
   unblock: 'Unblock',
+  blockOffline: 'Connect to the internet to block or unblock.',
   blockTitle: 'Block {{name}}?',
   blockMessage:
     'Neither of you will be able to message the other. You can unblock them later.',

@@ -54,6 +54,7 @@ export const enquiries: Translation<typeof english> = {
   reportLastMessage: 'इनके पिछले मैसेज की रिपोर्ट करें',
   block: 'ब्लॉक करें',
   unblock: 'अनब्लॉक करें',
+  blockOffline: 'ब्लॉक या अनब्लॉक करने के लिए इंटरनेट से जुड़ें।',
   blockTitle: '{{name}} को ब्लॉक करें?',
   blockMessage: 'आप दोनों एक-दूसरे को मैसेज नहीं भेज पाएँगे। आप बाद में अनब्लॉक कर सकते हैं।',
   blockedByUser: 'आपने {{name}} को ब्लॉक किया है।',

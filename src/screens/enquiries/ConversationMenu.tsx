@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {MenuRow} from '../../components/MenuRow';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {Sheet} from '../../components/Sheet';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import type {Conversation} from './useConversation';
 import {useEnquiryBlock} from './useEnquiryBlock';
 
@@ -23,6 +25,7 @@ export function ConversationMenu({
   onBlock,
 }: ConversationMenuProps) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const setBlock = useEnquiryBlock();
   const lastReceived = messages.find(({senderSide}) => senderSide !== side);
 
@@ -40,6 +43,7 @@ export function ConversationMenu({
           <MenuRow
             icon="lock-open"
             label={t('enquiries.unblock')}
+            isDisabled={isOffline}
             onPress={() => {
               onClose();
               setBlock(enquiry.id, false);
@@ -50,10 +54,12 @@ export function ConversationMenu({
             icon="block"
             label={t('enquiries.block')}
             isDestructive
+            isDisabled={isOffline}
             onPress={onBlock}
           />
         )}
       </View>
+      <OfflineNotice message={t('enquiries.blockOffline')} />
     </Sheet>
   );
 }

@@ -1,17 +1,26 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {parseArgs} from 'node:util';
 import concurrently from 'concurrently';
+import {startStubServer} from '../stub/startStubServer';
 import {isPortListening} from './isPortListening';
 import {listDevTools, type DevTool} from './listDevTools';
 import {startApiServer} from './startApiServer';
 
+const DEFAULT_API_PORT = 4000;
 const POLL_INTERVAL_MS = 200;
 
 /** Runs until Ctrl-C or until one process exits, then stops the others. */
 async function runDevEnvironment(): Promise<void> {
-  const tools = listDevTools();
+  const {stub: isStub} = parseArgs({options: {stub: {type: 'boolean'}}}).values;
+  // The stub serves no staff routes.
+  const tools = listDevTools().filter(
+    ({name}) => !isStub || name !== 'Console',
+  );
   await Promise.all(tools.map(assertPortFree));
 
-  const apiServer = await startApiServer();
+  const apiServer = isStub
+    ? await startStubServer(Number(process.env.PORT ?? DEFAULT_API_PORT))
+    : await startApiServer();
   const {commands, result} = concurrently(
     tools.map(({name, command, port, portVariable}) => ({
       name,

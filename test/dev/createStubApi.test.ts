@@ -3,7 +3,7 @@ import {startStubApi} from '../support/startStubApi';
 
 /** The console's routes, the public web pages, media files and the bundled city list. */
 const OTHER_CLIENT_PATHS =
-  /^\/(staff\/|dealer\/|[lma]\/|delete-account|\.well-known|media\/|cities)/;
+  /^\/(staff\/|dealer\/|[lma]\/|delete-account|terms|privacy|fonts|\.well-known|media\/|cities)/;
 
 test('serves every operation that the app calls', async () => {
   const api = await startStubApi();

@@ -25,9 +25,9 @@ export function formatDateTime(isoText: string): string {
   });
 }
 
-/** Groups an E.164 mobile number as `+91 98765 43210`. Other text is unchanged. */
+/** Groups an Indian E.164 number as `+91 98765 43210`. Other text is unchanged. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+91([6-9]\d{4})(\d{5})$/, '+91 $1 $2');
+  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
 }
 
 export function formatCount(count: number, noun: string): string {

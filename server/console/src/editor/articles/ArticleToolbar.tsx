@@ -1,7 +1,7 @@
 import FormatBoldIcon from '@mui/icons-material/FormatBold';
 import FormatItalicIcon from '@mui/icons-material/FormatItalic';
 import {Stack, TextField, ToggleButton, ToggleButtonGroup} from '@mui/material';
-import {useEditorState} from '@tiptap/react';
+import {useEditorState, type Editor} from '@tiptap/react';
 import {
   LinkButtons,
   ListButtons,
@@ -13,7 +13,12 @@ import {UploadButton} from '../forms/UploadButton';
 import {TableMenu} from './TableMenu';
 
 export function ArticleToolbar() {
-  const editor = useTiptapEditor();
+  // Null until the editor is ready, although its type says otherwise.
+  const editor: Editor | null = useTiptapEditor();
+  return editor && <ToolbarControls editor={editor} />;
+}
+
+function ToolbarControls({editor}: {editor: Editor}) {
   const selection = useEditorState({
     editor,
     selector: () => ({
@@ -69,7 +74,7 @@ export function ArticleToolbar() {
       <ListButtons size="small" />
       <LinkButtons size="small" />
       <QuoteButtons size="small" />
-      <TableMenu />
+      <TableMenu editor={editor} />
       <UploadButton
         label="Picture"
         accept={PHOTO_MIME_TYPES}

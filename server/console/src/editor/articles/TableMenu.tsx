@@ -1,6 +1,6 @@
 import TableChartIcon from '@mui/icons-material/TableChart';
 import {Button, Menu, MenuItem} from '@mui/material';
-import {useTiptapEditor} from 'ra-input-rich-text';
+import type {Editor} from '@tiptap/react';
 import {useState} from 'react';
 
 const TABLE_COMMANDS = [
@@ -12,8 +12,7 @@ const TABLE_COMMANDS = [
   {name: 'deleteTable', label: 'Delete the table'},
 ] as const;
 
-export function TableMenu() {
-  const editor = useTiptapEditor();
+export function TableMenu({editor}: {editor: Editor}) {
   const [anchor, setAnchor] = useState<HTMLElement>();
   return (
     <>

@@ -34,6 +34,7 @@ export function RowsInput({
       margin="none">
       <SimpleFormIterator
         inline={inline}
+        sx={inline ? undefined : groupStyles}
         disableClear
         addButton={<AddRowButton label={addLabel} newRow={newRow} />}>
         {children}
@@ -50,3 +51,13 @@ function AddRowButton({label, newRow}: {label: string; newRow: object}) {
     </Button>
   );
 }
+
+const groupStyles = {
+  '& > ul > li': {
+    mb: 1.5,
+    px: 2,
+    pb: 0.5,
+    borderRadius: 1,
+    bgcolor: 'background.default',
+  },
+};

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Layout} from 'react-admin';
+import {ScrollRestoration} from 'react-router-dom';
 import {EditorAppBar} from './EditorAppBar';
 import {EditorMenu} from './EditorMenu';
 
@@ -7,6 +8,7 @@ export function EditorLayout({children}: {children: ReactNode}) {
   return (
     <Layout appBar={EditorAppBar} menu={EditorMenu}>
       {children}
+      <ScrollRestoration />
     </Layout>
   );
 }

@@ -19,11 +19,29 @@ export const editorTheme = createTheme(theme, {
     RaFilterForm: {
       styleOverrides: {
         root: {
+          flex: 'none',
           gap: 8,
           paddingBottom: 12,
           '& .MuiFormControl-root': {marginBlock: 0},
           '& .filter-field': {width: 190},
           '& .RaFilterFormInput-spacer': {width: 0},
+        },
+      },
+    },
+    RaSimpleFormIterator: {
+      styleOverrides: {
+        root: {
+          marginTop: 0,
+          '& > ul > .RaSimpleFormIterator-line': {
+            borderBottom: 0,
+            paddingTop: 12,
+          },
+          '& .MuiFormControl-root': {marginBlock: 0},
+          '& .RaSimpleFormIterator-action': {
+            visibility: 'visible !important',
+            marginTop: 0,
+          },
+          '& .RaSimpleFormIterator-buttons': {marginTop: 6},
         },
       },
     },

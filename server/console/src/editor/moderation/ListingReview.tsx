@@ -29,7 +29,6 @@ export function ListingReview({listingId}: {listingId: string}) {
               display: 'grid',
               gridTemplateColumns: {md: 'minmax(0, 3fr) minmax(0, 2fr)'},
               columnGap: 2,
-              flex: 1,
             }}>
             <div>
               <ListingPhotos

@@ -28,7 +28,12 @@ export function ModerationActions({
   const closeDialog = () => setDialogName(undefined);
 
   return (
-    <BottomBar sx={{justifyContent: 'flex-end', '&:empty': {display: 'none'}}}>
+    <BottomBar
+      sx={{
+        mt: 'auto',
+        justifyContent: 'flex-end',
+        '&:empty': {display: 'none'},
+      }}>
       {listing.modelId === null && (
         <ShortcutButton
           shortcutKey="m"

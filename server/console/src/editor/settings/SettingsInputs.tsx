@@ -48,7 +48,7 @@ export function SettingsInputs({
         <Section
           key={name}
           title={title}
-          description="Pahiya’s standard text applies until you change it.">
+          description="Pahiya’s standard text applies until you change it. A line that starts with # is a heading.">
           <InputRow>
             <LegalTextInput
               source={name}

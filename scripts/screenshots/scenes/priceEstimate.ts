@@ -20,8 +20,9 @@ export const scenes: Scenes = {
   'unusually-low': createDetailScene('car', 'unusuallyLow'),
   sell: async context => {
     await fillDetails(context);
-    await context.page.getByText(context.t('priceEstimate.title')).waitFor();
-    await context.app.scrollDown(1000);
+    await context.page
+      .getByText(context.t('priceEstimate.title'))
+      .evaluate(title => title.scrollIntoView());
   },
 };
 

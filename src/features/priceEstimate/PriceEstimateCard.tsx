@@ -36,12 +36,18 @@ export function PriceEstimateCard({
         {label && <PriceLabelBadge label={label} />}
       </View>
       <PriceRangeBar estimate={estimate} price={price} />
-      <AppText variant="caption" color="textSecondary">
-        {t(`priceEstimate.range.${vehicleType}`, {
-          range: formatRupeeRange(estimate.lowerBound, estimate.upperBound),
-          comparableCount: estimate.comparableCount,
-        })}
-      </AppText>
+      <View accessible>
+        <AppText>
+          {t(`priceEstimate.range.${vehicleType}`, {
+            range: formatRupeeRange(estimate.lowerBound, estimate.upperBound),
+          })}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {t('priceEstimate.source', {
+            comparableCount: estimate.comparableCount,
+          })}
+        </AppText>
+      </View>
       {children}
     </Card>
   );

@@ -7,9 +7,10 @@ export const priceEstimate = {
     high: 'High price',
   },
   range: {
-    car: 'Similar cars ask {{range}}, from {{comparableCount}} listings',
-    bike: 'Similar bikes ask {{range}}, from {{comparableCount}} listings',
+    car: 'Similar cars ask {{range}}',
+    bike: 'Similar bikes ask {{range}}',
   },
+  source: 'From {{comparableCount}} listings by other sellers',
   caution: {
     buyer:
       'A price this low can mean hidden damage or a scam. See the vehicle and its papers before you pay anything.',

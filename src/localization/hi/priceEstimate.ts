@@ -10,9 +10,10 @@ export const priceEstimate: Translation<typeof english> = {
     high: 'ज़्यादा कीमत',
   },
   range: {
-    car: '{{comparableCount}} विज्ञापनों के हिसाब से ऐसी कारों की कीमत {{range}} है',
-    bike: '{{comparableCount}} विज्ञापनों के हिसाब से ऐसी बाइकों की कीमत {{range}} है',
+    car: 'ऐसी कारों की कीमत {{range}}',
+    bike: 'ऐसी बाइकों की कीमत {{range}}',
   },
+  source: 'दूसरे विक्रेताओं के {{comparableCount}} विज्ञापनों के आधार पर',
   caution: {
     buyer:
       'इतनी कम कीमत के पीछे छिपी खराबी या धोखा हो सकता है। कोई भी पैसा देने से पहले गाड़ी और उसके कागज़ देख लें।',

@@ -18,7 +18,7 @@ const priceEstimate = {
   upperBound: 590_000,
   comparableCount: 24,
 };
-const RANGE_TEXT = 'Similar cars ask ₹4.60 – 5.90 Lakh, from 24 listings';
+const RANGE_TEXT = 'Similar cars ask ₹4.60 – 5.90 Lakh';
 
 describe('Listing Detail', () => {
   async function renderListing(values = {}) {
@@ -34,6 +34,7 @@ describe('Listing Detail', () => {
 
     expect(screen.getByText('High price')).toBeOnTheScreen();
     expect(screen.getByText(RANGE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(/From 24 listings/)).toBeOnTheScreen();
   });
 
   test('cautions a buyer about an unusually low price', async () => {

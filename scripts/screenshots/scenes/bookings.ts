@@ -45,13 +45,18 @@ function submitForm({page, t}: SceneTools): Promise<void> {
   return page.getByRole('button', {name: t('bookings.form.submit')}).click();
 }
 
-async function openDealerPicker(
-  {app, page, t}: SceneTools,
-  cityName: string,
-): Promise<void> {
+async function openDealerPicker(tools: SceneTools): Promise<void> {
+  const {app, page, t} = tools;
   const {modelId} = await fetchChoices(app);
   await app.openPath(`${FORM_PATH}?modelId=${modelId}`);
   await page.getByRole('button', {name: t('bookings.form.dealer')}).click();
+  await chooseCity(tools, 'Mumbai');
+}
+
+async function chooseCity(
+  {page, t}: SceneTools,
+  cityName: string,
+): Promise<void> {
   await page.getByPlaceholder(t('home.searchCity')).fill(cityName);
   await page.getByRole('dialog').getByRole('radio').first().click();
 }
@@ -78,8 +83,15 @@ export const scenes: Scenes = {
       .getByRole('button', {name: t('bookings.form.model'), exact: true})
       .click();
   },
-  'dealer-picker': tools => openDealerPicker(tools, 'Mumbai'),
-  'nearest-city': tools => openDealerPicker(tools, 'Kolhapur'),
+  'dealer-picker': openDealerPicker,
+  'nearest-city': async tools => {
+    await openDealerPicker(tools);
+    await tools.page
+      .getByRole('dialog')
+      .getByRole('button', {name: '·'})
+      .click();
+    await chooseCity(tools, 'Kolhapur');
+  },
   'limit-reached': async tools => {
     await tools.page.route(/\/bookings$/, route =>
       route.fulfill({status: 409, json: {errorCode: 'BOOKING_LIMIT_REACHED'}}),

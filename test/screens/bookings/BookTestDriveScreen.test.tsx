@@ -15,7 +15,7 @@ import {
 } from '../../support/bookingForm';
 import {createSignedInDevice} from '../../support/createSignedInDevice';
 import {closeApp, renderApp} from '../../support/renderApp';
-import {pressButton} from '../../support/sellForm';
+import {pressButton, typeText} from '../../support/sellForm';
 import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
 const ALL_CHOICES = 'modelId=creta&variantId=creta-e&dealerId=gulmohar';
@@ -180,6 +180,20 @@ test('shows a rejection by the server beside its field', async () => {
   await fillAndSubmit();
 
   expect(await screen.findByText(/from tomorrow to 30 days/)).toBeOnTheScreen();
+});
+
+test('removes the refusal once the form is edited', async () => {
+  await openForm({
+    routes: {
+      'POST /bookings': createErrorResponse(409, 'BOOKING_LIMIT_REACHED'),
+    },
+  });
+  await fillAndSubmit();
+  await screen.findByText(/already has 3 open/);
+
+  await typeText('Mobile number', '98123 45679');
+
+  expect(screen.queryByText(/already has 3 open/)).not.toBeOnTheScreen();
 });
 
 describe('after the server stored a booking but its response failed', () => {

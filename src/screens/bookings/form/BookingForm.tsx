@@ -1,7 +1,7 @@
 import {useRef} from 'react';
 import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View, type ScrollView} from 'react-native';
+import {Keyboard, View, type ScrollView} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FormContainer} from '../../../components/FormContainer';
 import {OfflineNotice} from '../../../components/OfflineNotice';
@@ -57,6 +57,7 @@ export function BookingForm({prefill, submission}: BookingFormProps) {
     if (!variantId || !dealerId || !date || !slot || !phone) {
       return;
     }
+    Keyboard.dismiss();
     const failure = await submission.submitBooking({
       variantId,
       dealerId,

@@ -1,12 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/apiTypes';
-import {MediaPhoto} from '../../../components/MediaPhoto';
 import {SegmentedControl} from '../../../components/SegmentedControl';
 import {ModelPickerSheet} from '../../../features/models/ModelPickerSheet';
 import type {QueryState} from '../../../hooks/QueryState';
-import {radii, spacing} from '../../../theme/metrics';
+import {ChosenModelCard} from './ChosenModelCard';
 import {RecordPickerField} from './RecordPickerField';
 
 const VEHICLE_TYPES = ['car', 'bike'] as const;
@@ -33,21 +31,20 @@ export function ModelField({
   const brandIds = requiredDealer?.brandIds;
 
   return (
-    <View style={styles.row}>
-      <View style={styles.field}>
-        <RecordPickerField
-          query={query}
-          label={t('bookings.form.model')}
-          value={model && `${model.brandName} ${model.name}`}
+    <>
+      {model ? (
+        <ChosenModelCard
+          model={model}
           error={error}
           onPress={() => setIsOpen(true)}
         />
-      </View>
-      {model && (
-        <MediaPhoto
-          path={model.coverUrl}
-          borderRadius={radii.card}
-          style={styles.photo}
+      ) : (
+        <RecordPickerField
+          query={query}
+          label={t('bookings.form.model')}
+          value={null}
+          error={error}
+          onPress={() => setIsOpen(true)}
         />
       )}
       {isOpen && (
@@ -82,12 +79,6 @@ export function ModelField({
           onClose={() => setIsOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
-  field: {flex: 1},
-  photo: {width: 80},
-});

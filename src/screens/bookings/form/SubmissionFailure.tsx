@@ -26,13 +26,16 @@ export function SubmissionFailure({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const {getValues} = useFormContext<BookingFormValues>();
+  const {getValues, watch} = useFormContext<BookingFormValues>();
   const offerKey = useCurrentUser() ? 'signedIn' : 'guest';
   const message = useErrorMessage()(failure);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  // An edit makes the message stale, and the keyboard needs its space.
+  useEffect(() => watch(onDismiss).unsubscribe, [watch, onDismiss]);
 
   async function openMyBookings(): Promise<void> {
     if (await requireSignIn({phone: getValues('phone')})) {

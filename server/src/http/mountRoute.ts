@@ -19,7 +19,8 @@ export function mountRoute(
 ): void {
   const path = route.path.replace(/\{(\w+)\}/g, ':$1');
   const readBody = promisify(route.bodyParser?.parse ?? parseJson);
-  const cacheControl =
+  // A phone's HTTP cache outlives sign-out, so only a guest's responses are stored.
+  const guestCacheControl =
     route.access === 'public' ? 'no-cache' : 'private, no-cache';
 
   app[route.method](path, async (request, response) => {
@@ -52,7 +53,7 @@ export function mountRoute(
         result instanceof JsonPayload ? result : new JsonPayload(result);
       response
         .status(route.status ?? 200)
-        .setHeader('Cache-Control', cacheControl);
+        .setHeader('Cache-Control', user ? 'no-store' : guestCacheControl);
       payload.send(request, response);
     } else if (!route.responseContentType) {
       response.status(204).end();

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {createSignedInUser} from '../factories/users.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
 
 const server = await setUpTestServer();
@@ -29,4 +30,10 @@ test('answers 304 to an unchanged poll', async () => {
     .get('/brands')
     .set('If-None-Match', headers.etag)
     .expect(304);
+});
+
+test("forbids storing a signed-in user's response", async () => {
+  const {client} = await createSignedInUser(server);
+
+  await client.get('/me').expect('Cache-Control', 'no-store');
 });

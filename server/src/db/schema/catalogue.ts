@@ -1,5 +1,6 @@
 import {sql} from 'drizzle-orm';
 import {
+  bigint,
   check,
   date,
   doublePrecision,
@@ -172,3 +173,8 @@ export const modelViews = pgTable(
   },
   table => [primaryKey({columns: [table.modelId, table.viewerHash]})],
 );
+
+/** One row. Triggers set it when a transaction changes the catalogue or a review. */
+export const catalogueRevision = pgTable('catalogue_revision', {
+  transactionId: bigint({mode: 'number'}).notNull(),
+});

@@ -111,6 +111,7 @@ export const listings = pgTable(
     index('listings_live_expiry').on(table.expiresAt).where(IS_LIVE),
     index('listings_comparables').on(table.modelId, table.approvedAt, table.id),
     index().on(table.status, table.submittedAt, table.id),
+    index().on(table.submittedAt, table.id),
     index().on(table.sellerId, table.createdAt),
     check(
       'listings_brand_present',

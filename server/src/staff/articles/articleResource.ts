@@ -38,7 +38,9 @@ export const articleResource = defineResource({
         heroUrl: articles.heroUrl,
         readingMinutes: articles.readingMinutes,
         // The stored relative sources would resolve against the console's path.
-        bodyHtml: sql<string>`replace(${articles.bodyHtml}, '<img src="media/', '<img src="/media/')`,
+        bodyHtml: sql`${articles.bodyHtml}`.mapWith((html: string) =>
+          html.replaceAll('<img src="media/', '<img src="/media/'),
+        ),
         modelIds: articles.modelIds,
         publishedAt: selectInstant(articles.publishedAt),
         status: selectStatus(now),

@@ -74,7 +74,7 @@ export const bookings: Translation<typeof english> = {
     errorTitle: 'आपकी बुकिंग लोड नहीं हो पाईं',
     emptyTitle: 'अभी कोई टेस्ट ड्राइव नहीं',
     emptyMessage: 'फ़ैसले से पहले पास के शोरूम में कार या बाइक चलाकर देखें।',
-    signIn: 'अपने नंबर की सारी बुकिंग देखने के लिए साइन इन करें',
+    signIn: 'सारी बुकिंग देखने के लिए साइन इन करें',
     bookAgain: 'दोबारा बुक करें',
   },
   cancellation: {

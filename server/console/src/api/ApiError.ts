@@ -1,6 +1,7 @@
+import {formatIdentifier} from '../format';
 import type {Schemas} from './apiTypes';
 
-/** Any other code shows the server's message, which names the field or record. */
+/** Any other code shows the server's text, which names the field or record. */
 const ERROR_TEXTS: Partial<Record<Schemas['ErrorCode'], string>> = {
   UNAUTHENTICATED: 'Your session has ended. Sign in again.',
   FORBIDDEN: 'Your account is not allowed to do this.',
@@ -33,7 +34,10 @@ export class ApiError extends Error {
     fieldErrors = {},
     rowErrors = [],
   }: Schemas['ErrorResponse']) {
-    super(ERROR_TEXTS[errorCode] ?? message);
+    const fieldText = Object.entries(fieldErrors)
+      .map(([name, error]) => `${formatIdentifier(name)}: ${error.message}.`)
+      .join(' ');
+    super(ERROR_TEXTS[errorCode] ?? (fieldText || message));
     this.errorCode = errorCode;
     this.rowErrors = rowErrors;
     const errors = Object.fromEntries(

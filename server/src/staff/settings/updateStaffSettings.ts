@@ -1,10 +1,7 @@
 import {z} from 'zod';
 import {appSettings} from '../../db/schema/appSettings.js';
 import {defineRoute} from '../../http/defineRoute.js';
-import {
-  contactPhoneSchema,
-  mobilePhoneSchema,
-} from '../../http/phoneSchemas.js';
+import {contactPhoneSchema} from '../../http/phoneSchemas.js';
 import {assertVersion} from '../assertVersion.js';
 import {largeJsonParser} from '../largeJsonParser.js';
 import {recordAuditEntry} from '../recordAuditEntry.js';
@@ -28,7 +25,8 @@ export const updateStaffSettings = defineRoute({
     .object({
       helplinePhone: createOptionalSchema(contactPhoneSchema),
       helplineHours: createOptionalTextSchema(120),
-      messagingPhone: createOptionalSchema(mobilePhoneSchema),
+      // WhatsApp Business also runs on landline and toll-free numbers.
+      messagingPhone: createOptionalSchema(contactPhoneSchema),
       grievanceContact: createOptionalTextSchema(500),
       disclaimer: legalTextSchema,
       terms: legalTextSchema,

@@ -34,6 +34,15 @@ export const Figure = Node.create({
     ],
     ['figcaption', 0],
   ],
+
+  addKeyboardShortcuts: () => ({
+    // The default would split the caption, and so repeat the photo.
+    Enter: ({editor}) =>
+      editor.isActive('figure') &&
+      editor.commands.insertContentAt(editor.state.selection.$from.after(), {
+        type: 'paragraph',
+      }),
+  }),
 });
 
 function readImageAttributes(image: HTMLElement): Record<string, string> {

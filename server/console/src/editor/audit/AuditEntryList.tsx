@@ -56,7 +56,7 @@ function ChangeTable() {
   const changes = Object.entries(useRecordContext<AuditEntry>()?.changes ?? {});
   if (changes.length === 0) {
     return (
-      <Typography color="textSecondary">
+      <Typography variant="body2" color="textSecondary" sx={{p: 2}}>
         No field values were recorded.
       </Typography>
     );

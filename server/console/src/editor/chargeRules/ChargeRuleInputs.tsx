@@ -83,8 +83,7 @@ export function ChargeRuleInputs() {
       <Section
         title="Amount"
         description="The percentage plus the fixed amount, kept within the minimum and maximum.">
-        <InputRow
-          sx={{gridTemplateColumns: 'repeat(auto-fit, minmax(165px, 1fr))'}}>
+        <InputRow>
           <NumberInput
             source="ratePercent"
             label="Rate (%)"
@@ -103,6 +102,8 @@ export function ChargeRuleInputs() {
             defaultValue={0}
             validate={[required(), ...createValidators(ruleLimits.flatAmount)]}
           />
+        </InputRow>
+        <InputRow>
           <RupeeInput
             source="minAmount"
             label="Minimum"

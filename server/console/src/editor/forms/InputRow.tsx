@@ -6,6 +6,6 @@ export const InputRow = styled('div')(({theme}) => ({
   gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))',
   alignItems: 'start',
   columnGap: theme.spacing(2),
-  marginBottom: theme.spacing(0.5),
+  marginBottom: theme.spacing(1),
   '& .MuiFormControl-root': {marginBlock: 0},
 }));

@@ -6,7 +6,7 @@ import {EditorMenu} from './EditorMenu';
 
 export function EditorLayout({children}: {children: ReactNode}) {
   return (
-    <Layout appBar={EditorAppBar} menu={EditorMenu}>
+    <Layout appBarAlwaysOn appBar={EditorAppBar} menu={EditorMenu}>
       {children}
       <ScrollRestoration />
     </Layout>

@@ -19,7 +19,6 @@ export const editorTheme = createTheme(theme, {
     RaFilterForm: {
       styleOverrides: {
         root: {
-          flex: 'none',
           gap: 8,
           paddingBottom: 12,
           '& .MuiFormControl-root': {marginBlock: 0},
@@ -39,8 +38,11 @@ export const editorTheme = createTheme(theme, {
           '& .MuiFormControl-root': {marginBlock: 0},
           '& .RaSimpleFormIterator-action': {
             visibility: 'visible !important',
+            whiteSpace: 'nowrap',
+
             marginTop: 0,
           },
+          '& .ra-input': {marginLeft: 0},
           '& .RaSimpleFormIterator-buttons': {marginTop: 6},
         },
       },
@@ -50,7 +52,11 @@ export const editorTheme = createTheme(theme, {
         root: {
           minWidth: 0,
           '& .RaLayout-appFrame': {marginTop: 56},
-          '& .RaLayout-content': {minWidth: 0, padding: '20px 24px'},
+          '& .RaLayout-content': {
+            display: 'block',
+            minWidth: 0,
+            padding: '20px 24px',
+          },
         },
       },
     },

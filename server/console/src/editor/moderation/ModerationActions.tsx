@@ -30,7 +30,6 @@ export function ModerationActions({
   return (
     <BottomBar
       sx={{
-        mt: 'auto',
         justifyContent: 'flex-end',
         '&:empty': {display: 'none'},
       }}>

@@ -34,7 +34,11 @@ export function OptionRow({
           </AppText>
         ) : null}
       </View>
-      {isSelected && <Icon name="check" size={22} color="accent" />}
+      <Icon
+        name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
+        size={20}
+        color={isSelected ? 'accent' : 'textSecondary'}
+      />
     </Touchable>
   );
 }

@@ -19,8 +19,8 @@ export function ScreenHeader({title, onBack, trailing}: ScreenHeaderProps) {
 
   return (
     <View style={styles.header}>
-      {/* Equal side widths keep the title centred. */}
-      <View style={[styles.side, {width: trailingWidth}]}>
+      {/* Equal side widths centre the title; this side yields to a long one. */}
+      <View style={[styles.side, styles.leadingSide, {width: trailingWidth}]}>
         {onBack && (
           <IconButton
             icon="arrow-back"
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minWidth: sizes.touchTarget,
   },
-  title: {flex: 1, textAlign: 'center'},
+  leadingSide: {flexShrink: 1000},
+  title: {flexGrow: 1, flexShrink: 1, textAlign: 'center'},
 });

@@ -2,6 +2,8 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useIsTwoPane} from '../hooks/useIsTwoPane';
 import {colors} from '../theme/colors';
+import {spacing} from '../theme/metrics';
+import {Icon} from './Icon';
 
 interface TwoPaneProps {
   list: ReactNode;
@@ -17,7 +19,18 @@ export function TwoPane({list, detail}: TwoPaneProps) {
       <View style={isTwoPane ? styles.listPane : styles.flexiblePane}>
         {list}
       </View>
-      {isTwoPane && <View style={styles.flexiblePane}>{detail}</View>}
+      {isTwoPane && (
+        <View style={styles.flexiblePane}>{detail || <EmptyPane />}</View>
+      )}
+    </View>
+  );
+}
+
+function EmptyPane() {
+  return (
+    <View style={styles.emptyPane}>
+      <Icon name="two-wheeler" size={96} color="surface" />
+      <Icon name="directions-car" size={96} color="surface" />
     </View>
   );
 }
@@ -30,6 +43,13 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     borderRightWidth: 1,
     borderRightColor: colors.divider,
+  },
+  emptyPane: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
   },
   flexiblePane: {flex: 1},
 });

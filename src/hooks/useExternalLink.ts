@@ -2,6 +2,7 @@ import {useState, type ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConfirmDialog} from '../components/ConfirmDialog';
 import {showToast} from '../components/showToast';
+import {formatMobileNumber} from '../domain/formatMobileNumber';
 import {useServices} from './useServices';
 
 export interface ExternalLink {
@@ -34,7 +35,7 @@ export function useExternalLink({url, fallback}: ExternalLink): {
     fallbackDialogProps: {
       isOpen: isFallbackOpen,
       title: fallback.title,
-      message: fallback.text,
+      message: formatMobileNumber(fallback.text),
       confirmLabel: fallback.copyLabel,
       onConfirm: copyFallbackText,
       onCancel: () => setIsFallbackOpen(false),

@@ -14,7 +14,7 @@ export const modelPriceMin = sql<
   THEN ${models.expectedPriceMin}
   ELSE ${aggregateVariants(sql`min(${variants.exShowroomPrice})`)} END`;
 
-export const modelPriceMax = sql<
+const modelPriceMax = sql<
   number | null
 >`CASE WHEN ${models.status} = 'upcoming'
   THEN ${models.expectedPriceMax}

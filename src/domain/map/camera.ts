@@ -87,7 +87,7 @@ export function getWorldRectangle(camera: Camera, size: Size): Rectangle {
   };
 }
 
-export function getBoundingBox(locations: readonly Coordinates[]): BoundingBox {
+function getBoundingBox(locations: readonly Coordinates[]): BoundingBox {
   const {minLat, minLng, maxLat, maxLng} = getBounds([...locations]);
   return {south: minLat, west: minLng, north: maxLat, east: maxLng};
 }

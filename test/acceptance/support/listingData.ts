@@ -7,7 +7,7 @@ import {uploadPhoto} from './uploadPhoto';
 type ListingValues = Partial<Schemas['CreateListingRequest']>;
 
 /** The default model name is random, because all checks share one database. */
-export async function createPendingListing(
+async function createPendingListing(
   sellerClient: AxiosInstance,
   values: ListingValues = {},
 ): Promise<Schemas['ListingDetail']> {

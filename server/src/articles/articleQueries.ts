@@ -1,4 +1,4 @@
-import {desc, lte, sql, type SQL} from 'drizzle-orm';
+import {desc, lte, sql, type Placeholder, type SQL} from 'drizzle-orm';
 import {articles} from '../db/schema/articles.js';
 
 /** The fields of an `ArticleSummary`, for a query that has `matchPublishedArticles`. */
@@ -19,6 +19,6 @@ export const NEWEST_ARTICLES_FIRST = [
 ];
 
 /** Excludes drafts, whose `publishedAt` is null, and scheduled articles. */
-export function matchPublishedArticles(now: Date): SQL {
+export function matchPublishedArticles(now: Date | Placeholder): SQL {
   return lte(articles.publishedAt, now);
 }

@@ -2,7 +2,7 @@ import {getGuestKey} from '../http/clientIdentity.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {idParamsSchema} from '../http/fieldSchemas.js';
 import {modelDetailSchema} from './catalogueSchemas.js';
-import {loadModelDetail} from './loadModelDetail.js';
+import {loadCachedModelDetail} from './loadCachedModelDetail.js';
 import {getModelViewRecorder} from './modelViewRecorder.js';
 
 export const getModel = defineRoute({
@@ -14,10 +14,7 @@ export const getModel = defineRoute({
   params: idParamsSchema,
   response: modelDetailSchema,
   async handler({context, params, request}) {
-    const payload = await context.responseCache.getOrLoad(
-      `model:${params.id}`,
-      () => loadModelDetail(context, params.id),
-    );
+    const payload = await loadCachedModelDetail(context, params.id);
     getModelViewRecorder(context).recordView(params.id, getGuestKey(request));
     return payload;
   },

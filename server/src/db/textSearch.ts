@@ -6,14 +6,17 @@ export function toSearchVector(text: SQLWrapper): SQL {
 }
 
 /**
- * Matches a vector that has every word; the last one may be incomplete. `words` must
- * hold only letters and digits, because they become tsquery syntax.
+ * A tsquery for text that has every word; the last one may be incomplete. `words` must
+ * hold only letters and digits, because they become its syntax. Null matches nothing.
  */
-export function matchWords(vector: SQL, words: string[]): SQL {
+export function toTextQuery(words: string[]): string | null {
   const suffix = (words.at(-1)?.length ?? 0) > 1 ? ':*' : '';
-  return words.length === 0
-    ? sql`false`
-    : sql`${vector} @@ to_tsquery('simple', ${words.join(' & ') + suffix})`;
+  return words.length === 0 ? null : words.join(' & ') + suffix;
+}
+
+/** The parameter named `parameterName` takes a result of `toTextQuery`. */
+export function matchTextQuery(vector: SQL, parameterName: string): SQL {
+  return sql`${vector} @@ to_tsquery('simple', ${sql.placeholder(parameterName)})`;
 }
 
 /**

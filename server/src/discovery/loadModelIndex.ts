@@ -1,27 +1,20 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
+import {loadCatalogueRevision} from '../catalogue/loadCatalogueRevision.js';
 import type {AppContext} from '../context.js';
-import {getOnlyRow} from '../db/getOnlyRow.js';
 import {brands, models} from '../db/schema/catalogue.js';
 import {memoizeByContext} from '../memoizeByContext.js';
 import {createModelIndex, type ModelIndex} from './createModelIndex.js';
 
 const getCache = memoizeByContext(() => ({
-  revision: '',
+  revision: -1,
   index: createModelIndex([]),
 }));
 
-/** Rebuilds the index only after a model or brand has changed, in any process. */
+/** Rebuilds the index only after the catalogue has changed, in any process. */
 export async function loadModelIndex(context: AppContext): Promise<ModelIndex> {
   const {db} = context;
   const cache = getCache(context);
-  const {revision} = getOnlyRow(
-    await db
-      .select({
-        revision: sql<string>`concat_ws(' ', count(*), sum(${models.version}), max(${models.updatedAt}),
-          (SELECT sum(${brands.version}) FROM ${brands}))`,
-      })
-      .from(models),
-  );
+  const revision = await loadCatalogueRevision(context);
   if (revision !== cache.revision) {
     const {id, name, bodyType} = models;
     const rows = await db

@@ -1,4 +1,4 @@
-import {and, arrayOverlaps, or} from 'drizzle-orm';
+import {and, or, sql} from 'drizzle-orm';
 import {
   articleSummaryFields,
   matchPublishedArticles,
@@ -7,33 +7,42 @@ import type {ArticleSummary} from '../articles/articleSchemas.js';
 import type {AppContext} from '../context.js';
 import {articles} from '../db/schema/articles.js';
 import {
-  matchWords,
+  matchTextQuery,
   sortMatchesByNewest,
   toSearchVector,
+  toTextQuery,
 } from '../db/textSearch.js';
+import {memoizeByContext} from '../memoizeByContext.js';
 
 const MAX_ARTICLE_COUNT = 6;
 
-/** The newest articles that are about one of `modelIds` or have `words` in their title. */
-export function searchArticles(
-  {db, clock}: AppContext,
-  modelIds: string[],
-  words: string[],
-): Promise<ArticleSummary[]> {
-  return db
+const getStatement = memoizeByContext(({db}) =>
+  db
     .select(articleSummaryFields)
     .from(articles)
     .where(
       and(
-        matchPublishedArticles(clock.now()),
+        matchPublishedArticles(sql.placeholder('now')),
         or(
-          matchWords(toSearchVector(articles.title), words),
-          modelIds.length > 0
-            ? arrayOverlaps(articles.modelIds, modelIds)
-            : undefined,
+          matchTextQuery(toSearchVector(articles.title), 'textQuery'),
+          sql`${articles.modelIds} && ${sql.placeholder('modelIds')}::uuid[]`,
         ),
       ),
     )
     .orderBy(sortMatchesByNewest(articles.publishedAt))
-    .limit(MAX_ARTICLE_COUNT);
+    .limit(MAX_ARTICLE_COUNT)
+    .prepare('search_articles'),
+);
+
+/** The newest articles that are about one of `modelIds` or have `words` in their title. */
+export function searchArticles(
+  context: AppContext,
+  modelIds: string[],
+  words: string[],
+): Promise<ArticleSummary[]> {
+  return getStatement(context).execute({
+    now: context.clock.now(),
+    textQuery: toTextQuery(words),
+    modelIds,
+  });
 }

@@ -56,15 +56,17 @@ async function loadSearchResults(
 ): Promise<z.infer<typeof searchResultsSchema>> {
   const {words, year} = parseSearchText(q);
   const index = await loadModelIndex(context);
-  const matchedModels = await rankModels(
-    context,
-    matchModels(index, words),
-    words,
-  );
-  const modelIds = matchedModels.map(model => model.id);
+  const matchedIds = matchModels(index, words);
+  const ranking = rankModels(context, matchedIds, words);
+  // The other searches wait for the ranking only if it leaves some models out.
+  const modelIds =
+    matchedIds.length > MAX_MODEL_COUNT
+      ? (await ranking).map(model => model.id)
+      : matchedIds;
   // A listing with a typed model name can still have a brand from the catalogue.
   const customNameWords = words.filter(word => !index.brandWords.has(word));
-  const [listings, articles] = await Promise.all([
+  const [matchedModels, listings, articles] = await Promise.all([
+    ranking,
     searchListings(context, {modelIds, customNameWords, year, city}),
     searchArticles(context, modelIds, words),
   ]);

@@ -4,6 +4,9 @@ import type {Request, Response} from 'express';
 
 const MIN_GZIP_BYTES = 1024;
 
+/** A cached result retains its whole chunk, which is 16 KiB by default. */
+const GZIP_OPTIONS = {level: 1, chunkSize: 4096};
+
 /** A serialized response. Sending it again repeats no hashing or compression. */
 export class JsonPayload<Value> {
   readonly body: Buffer;
@@ -30,7 +33,7 @@ export class JsonPayload<Value> {
       response.end(this.body);
       return;
     }
-    this.gzipBody ??= gzipSync(this.body, {level: 1});
+    this.gzipBody ??= gzipSync(this.body, GZIP_OPTIONS);
     response.setHeader('Content-Encoding', 'gzip');
     response.end(this.gzipBody);
   }

@@ -1,18 +1,6 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  gt,
-  gte,
-  lt,
-  lte,
-  sql,
-  type BinaryOperator,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import {and, asc, desc, eq, gt, gte, lt, lte, sql} from 'drizzle-orm';
 import type {Database} from '../db/database.js';
+import {matchOptional} from '../db/matchOptional.js';
 import {listings} from '../db/schema/listings.js';
 import {memoizeByContext} from '../memoizeByContext.js';
 import {listingSummaryFields, matchLiveListings} from './listingQueries.js';
@@ -25,10 +13,7 @@ export const SORT_ORDERS = {
   kmAsc: {keyName: 'kmDriven', keyType: 'bigint', isDescending: false},
 } as const satisfies Record<ListingSort, object>;
 
-/**
- * One statement per sort serves every filter shape: the pool forces custom plans, so
- * PostgreSQL drops each filter whose parameter is null before it chooses an index.
- */
+/** One statement per sort serves every combination of filters. */
 export const getBrowseStatements = memoizeByContext(({db}) => ({
   newest: prepareBrowseStatement(db, 'newest'),
   priceAsc: prepareBrowseStatement(db, 'priceAsc'),
@@ -67,13 +52,4 @@ function prepareBrowseStatement(db: Database, sort: ListingSort) {
     .orderBy(orderBy(listings[keyName]), orderBy(listings.id))
     .limit(sql.placeholder('rowCount'))
     .prepare(`browse_listings_${sort}`);
-}
-
-function matchOptional(
-  column: Column,
-  compare: BinaryOperator,
-  parameterName: string,
-): SQL {
-  const value = sql`${sql.placeholder(parameterName)}::${sql.raw(column.getSQLType())}`;
-  return sql`(${value} IS NULL OR ${compare(column, value)})`;
 }

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {DAY_MS} from '../../src/calendar.js';
 import {countModelViewersJob} from '../../src/catalogue/countModelViewersJob.js';
 import {getModelViewRecorder} from '../../src/catalogue/modelViewRecorder.js';
+import {variants} from '../../src/db/schema/catalogue.js';
 import {createModel, createVariant} from '../factories/catalogue.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
 
@@ -57,6 +58,19 @@ test('orders similar models by closeness in price', async () => {
     {id: near.modelId},
     {id: far.modelId},
   ]);
+});
+
+test('shows a price that another process has changed', async () => {
+  const {modelId} = await createVariant(server, {exShowroomPrice: 1_000_000});
+  const fetchPrice = async () =>
+    (await server.guest.get(`/models/${modelId}`)).body.priceMin;
+  await fetchPrice();
+
+  await server.db.update(variants).set({exShowroomPrice: 900_000});
+  // The one-second cache expires.
+  server.context.responseCache.clear();
+
+  expect(await fetchPrice()).toBe(900_000);
 });
 
 test.each([randomUUID(), 'not-a-uuid'])('answers 404 for id %s', async id => {

@@ -26,15 +26,14 @@ export function encodePhoto(
   maxEdgePixels: number,
 ): Promise<EncodedPhoto> {
   return limitDecoding(async () => {
-    const image = await decodePhoto(input, maxEdgePixels);
-    const {data, info} = await image
-      .clone()
+    const openImage = await decodePhoto(input, maxEdgePixels);
+    const {data, info} = await openImage()
       .jpeg({quality: 82})
       .toBuffer({resolveWithObject: true});
     const smallerSizes = await Promise.all(
       PHOTO_WIDTHS.map(async width => ({
         width,
-        content: await encodeSmallerSize(image, width),
+        content: await encodeSmallerSize(openImage, width),
       })),
     );
     return {
@@ -46,10 +45,11 @@ export function encodePhoto(
   });
 }
 
+/** The result starts a pipeline on shared pixels; `clone()` would copy them each time. */
 async function decodePhoto(
   input: Buffer | string,
   maxEdgePixels: number,
-): Promise<Sharp> {
+): Promise<() => Sharp> {
   const {format, width, height} = await readMetadata(input).catch(rejectPhoto);
   if (!INPUT_FORMATS.includes(format)) {
     rejectPhoto();
@@ -69,9 +69,10 @@ async function decodePhoto(
     .raw()
     .toBuffer({resolveWithObject: true})
     .catch(rejectPhoto);
-  return sharp(data, {
-    raw: {width: info.width, height: info.height, channels: info.channels},
-  });
+  return () =>
+    sharp(data, {
+      raw: {width: info.width, height: info.height, channels: info.channels},
+    });
 }
 
 async function readMetadata(input: Buffer | string): Promise<Metadata> {
@@ -80,14 +81,13 @@ async function readMetadata(input: Buffer | string): Promise<Metadata> {
 
 /** Lowers the quality of a detailed photo until it fits the byte budget of `width`. */
 async function encodeSmallerSize(
-  image: Sharp,
+  openImage: () => Sharp,
   width: PhotoWidth,
 ): Promise<Buffer> {
   const maxBytes = MAX_CARD_BYTES * (width / PHOTO_WIDTHS[0]) ** 2;
   let content: Buffer = Buffer.alloc(0);
   for (const quality of WEBP_QUALITIES) {
-    content = await image
-      .clone()
+    content = await openImage()
       .resize(width, width, {fit: 'inside', withoutEnlargement: true})
       .webp({quality, effort: 2})
       .toBuffer();

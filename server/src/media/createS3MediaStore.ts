@@ -11,7 +11,8 @@ import type {MediaStore} from './MediaStore.js';
 const CONNECTION_TIMEOUT_MS = 3_000;
 
 /** Ends at the response headers. An idle timeout would abort a slow phone's download. */
-const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 4_000;
+const WRITE_TIMEOUT_MS = 10_000;
 
 /** A download holds its socket until the phone has read it, so a cap would block others. */
 const AGENT_OPTIONS = {maxSockets: Infinity};
@@ -37,6 +38,7 @@ export function createS3MediaStore(bucket: string): MediaStore {
     async writeFile(key, content) {
       await client.send(
         new PutObjectCommand({Bucket: bucket, Key: key, Body: content}),
+        {requestTimeout: WRITE_TIMEOUT_MS},
       );
     },
     async readFile(key) {

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {addDays, getIndiaDate} from '../../src/calendar.js';
 import {createMessageBody} from '../../test/factories/enquiries.js';
+import {VEHICLE_FACTS} from '../../test/factories/listings.js';
 import {createImage} from '../../test/factories/staff.js';
 import {createPhone} from '../../test/factories/users.js';
 import type {Deployment, Server} from './createDeployment.js';
@@ -29,14 +30,7 @@ export async function createMarketplace(
       vehicleType: 'car',
       brandId,
       modelId,
-      year: 2019,
-      fuel: 'petrol',
-      transmission: 'manual',
-      kmDriven: 42_000,
-      owners: 1,
-      city: 'pune',
-      price: 485_000,
-      description: 'Serviced on schedule.',
+      ...VEHICLE_FACTS,
       photoUrls: [photo.url],
     };
   }

@@ -6,7 +6,7 @@ import type {TestServer} from '../support/setUpTestServer.js';
 import {createModel} from './catalogue.js';
 import {createSignedInUser, createUser} from './users.js';
 
-const VEHICLE_FACTS = {
+export const VEHICLE_FACTS = {
   year: 2019,
   fuel: 'petrol',
   transmission: 'manual',

@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
 import {TextField} from '../../../components/TextField';
@@ -37,7 +37,20 @@ export function RangeForm({
     maximum: value.maximum === undefined ? '' : formatBound(value.maximum),
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const maximumRef = useRef<TextInput>(null);
   const result = parseRange(texts, allowedRange);
+  const returnKeyProps = {
+    minimum: {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => maximumRef.current?.focus(),
+    },
+    maximum: {
+      ref: maximumRef,
+      returnKeyType: 'done',
+      onSubmitEditing: submitRange,
+    },
+  } as const;
 
   function submitRange(): void {
     setIsSubmitted(true);
@@ -89,7 +102,7 @@ export function RangeForm({
             maxLength={15}
             value={texts[boundName]}
             onChangeText={text => setTexts({...texts, [boundName]: text})}
-            onSubmitEditing={submitRange}
+            {...returnKeyProps[boundName]}
             error={getError(boundName)}
             style={styles.field}
           />

@@ -50,6 +50,7 @@ export function ContactFields() {
         autoComplete="name"
         autoCorrect={false}
         returnKeyType="next"
+        submitBehavior="submit"
         value={name.field.value}
         onChangeText={name.field.onChange}
         onSubmitEditing={() => setFocus('phone')}
@@ -63,6 +64,7 @@ export function ContactFields() {
         maxLength={limits.CreateBookingRequest.phone.maxLength}
         keyboardType="phone-pad"
         autoComplete="tel-national"
+        textContentType="telephoneNumber"
         value={phone.field.value}
         onChangeText={phone.field.onChange}
       />

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useState} from 'react';
-import {BackHandler, Platform} from 'react-native';
+import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 import {Button} from '../../src/components/Button';
 import {OptionSheet} from '../../src/components/OptionSheet';
 import {Sheet} from '../../src/components/Sheet';
@@ -80,4 +80,14 @@ test('the Android back button closes only the top sheet', async () => {
 
   await waitUntilClosed('City');
   expect(screen.getByText('Quote')).toBeOnTheScreen();
+});
+
+test('announces its title to screen readers', async () => {
+  renderComponent(<StackedSheets />);
+
+  await pressButton('Get quote');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Quote',
+  );
 });

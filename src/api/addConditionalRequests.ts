@@ -7,6 +7,8 @@ declare module 'axios' {
   }
 }
 
+const MAX_RESPONSE_COUNT = 50;
+
 interface StoredResponse {
   etag: string;
   data: unknown;
@@ -42,6 +44,9 @@ export function addConditionalRequests(client: AxiosInstance): void {
         config.headers.get('Authorization') === currentAuthorization &&
         headers['cache-control'] === 'no-store'
       ) {
+        if (responsesByUri.size >= MAX_RESPONSE_COUNT) {
+          responsesByUri.clear();
+        }
         responsesByUri.set(client.getUri(config), {etag: headers.etag, data});
       }
       return response;

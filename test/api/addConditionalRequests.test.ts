@@ -43,6 +43,16 @@ test('resolves a changed response with its new body', async () => {
   expect(response).toMatchObject({status: 200, data: {unreadCount: 2}});
 });
 
+test("revalidates a guest's response too", async () => {
+  const {client, tokenStore} = await requestInbox();
+  await tokenStore.saveTokens(null);
+  await client.get('/inbox');
+
+  const response = await client.get('/inbox');
+
+  expect(response.status).toBe(304);
+});
+
 test('drops the stored responses after a sign-out', async () => {
   const {api, client, tokenStore} = await requestInbox();
   await tokenStore.saveTokens(null);

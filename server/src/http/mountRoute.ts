@@ -19,9 +19,11 @@ export function mountRoute(
 ): void {
   const path = route.path.replace(/\{(\w+)\}/g, ':$1');
   const readBody = promisify(route.bodyParser?.parse ?? parseJson);
-  // A phone's HTTP cache outlives sign-out, so only a guest's responses are stored.
-  const guestCacheControl =
-    route.access === 'public' ? 'no-cache' : 'private, no-cache';
+  // Phones keep even `private` responses on disk, where they would outlive a sign-out.
+  const cacheControl =
+    route.access === 'public' && route.method === 'get'
+      ? 'no-cache'
+      : 'no-store';
 
   app[route.method](path, async (request, response) => {
     const user = await authorizeRequest(context, route, request);
@@ -53,7 +55,7 @@ export function mountRoute(
         result instanceof JsonPayload ? result : new JsonPayload(result);
       response
         .status(route.status ?? 200)
-        .setHeader('Cache-Control', user ? 'no-store' : guestCacheControl);
+        .setHeader('Cache-Control', cacheControl);
       payload.send(request, response);
     } else if (!route.responseContentType) {
       response.status(204).end();

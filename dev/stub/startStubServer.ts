@@ -22,12 +22,12 @@ export async function startStubServer(
   app.get('/media/brochures/:fileName', async (_request, response) => {
     response.type('pdf').send(await readFile(brochurePath));
   });
-  app.get(PHOTO_PATH_PATTERN, async ({params}, response) => {
-    const photo = await sharp(`${artworkDirectory}/backdrops/${params[1]}.webp`)
-      .composite([{input: `${artworkDirectory}/vehicles/${params[0]}.webp`}])
-      .webp({effort: 0})
-      .toBuffer();
-    response.type('webp').set('Cache-Control', 'max-age=3600').send(photo);
+  const photosByPath = new Map<string, Promise<Buffer>>();
+  app.get(PHOTO_PATH_PATTERN, async ({path: photoPath, params}, response) => {
+    const photo =
+      photosByPath.get(photoPath) ?? composePhoto(params[0]!, params[1]!);
+    photosByPath.set(photoPath, photo);
+    response.type('webp').send(await photo);
   });
 
   const server = app.listen(port, '127.0.0.1');
@@ -41,4 +41,11 @@ export async function startStubServer(
       await exited;
     },
   };
+}
+
+function composePhoto(vehicle: string, backdrop: string): Promise<Buffer> {
+  return sharp(`${artworkDirectory}/backdrops/${backdrop}.webp`)
+    .composite([{input: `${artworkDirectory}/vehicles/${vehicle}.webp`}])
+    .webp({effort: 0})
+    .toBuffer();
 }

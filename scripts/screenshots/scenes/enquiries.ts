@@ -34,6 +34,15 @@ export const scenes: Scenes = {
     await openThread(context, /Rohit/);
     await context.app.goOffline();
   },
+  'menu-offline': async context => {
+    await openThread(context, /Rohit/);
+    await context.page.getByLabel(context.t('enquiries.options')).click();
+    await context.app.goOffline();
+  },
+  'inbox-offline': async context => {
+    await context.app.goOffline();
+    await openInbox(context, 'buyer');
+  },
   'thread-unsent': async context => {
     const {page, app, t} = context;
     await openThread(context, /Rohit/);

@@ -40,6 +40,10 @@ export const scenes: Scenes = {
     await app.failRequests('/home');
     await app.openPath('/');
   },
+  'offline-uncached': async ({app}) => {
+    await app.goOffline();
+    await app.openPath('/');
+  },
   offline: async ({app, page, t}) => {
     await app.openPath('/');
     await page.getByText(t('home.trending')).waitFor();

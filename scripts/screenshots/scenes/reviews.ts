@@ -36,6 +36,11 @@ export const scenes: Scenes = {
     await openPopularModel(app, '/write-review');
     await page.getByRole('button', {name: t('reviews.post')}).click();
   },
+  'mine-offline': async context => {
+    await scenes.mine?.(context);
+    await context.page.getByText(SAMPLE_TEXT).first().waitFor();
+    await context.app.goOffline();
+  },
   mine: async ({app}) => {
     const {items} = await app.fetchJson<{items: {name: string}[]}>(
       '/models?limit=2',

@@ -27,6 +27,14 @@ export const scenes: Scenes = {
   },
   results: context => searchFor(context, 'swfit'),
   'results-articles': context => searchFor(context, 'winter'),
+  offline: async context => {
+    await context.app.goOffline();
+    await searchFor(context, 'swift');
+  },
+  'feedback-offline': async context => {
+    await writeFeedback(context);
+    await context.app.goOffline();
+  },
   loading: async context => {
     await context.app.stallRequests('/search');
     await searchFor(context, 'creta');

@@ -77,6 +77,13 @@ export const scenes: Scenes = {
   'mark-sold': context => startListingAction(context, 'markSold'),
   delete: context => startListingAction(context, 'delete'),
   edit: context => startListingAction(context, 'resubmit'),
+  'edit-offline': async context => {
+    await startListingAction(context, 'resubmit');
+    await context.page
+      .getByRole('button', {name: context.t('sell.next')})
+      .waitFor();
+    await context.app.goOffline();
+  },
   'edit-warning': async context => {
     const {page, t} = context;
     await startListingAction(context, 'resubmit');

@@ -4,6 +4,7 @@ import type {Schemas} from '../../api/apiTypes';
 import {listingsApi} from '../../api/listingsApi';
 import {MessageState} from '../../components/MessageState';
 import {QueryContent} from '../../components/QueryContent';
+import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SkeletonRows} from '../../components/SkeletonRows';
@@ -42,6 +43,7 @@ export function EditListingScreen({
   return (
     <Screen>
       <ScreenHeader title={t('sell.edit.title')} onBack={navigation.goBack} />
+      <QueryOfflineBanner query={query} />
       {original ? (
         <EditListingForm listing={original} />
       ) : (

@@ -6,8 +6,6 @@ const TABLET_MIN_EDGE = 600;
 export function createBrowserDeviceInfo(): DeviceInfo {
   return {
     appVersion: version,
-    isTablet:
-      Math.min(window.innerWidth, window.innerHeight) >= TABLET_MIN_EDGE,
     languageCodes: navigator.languages.map(tag => tag.replace(/-.*/, '')),
   };
 }

@@ -1,6 +1,5 @@
 export interface DeviceInfo {
   appVersion: string;
-  isTablet: boolean;
   /** ISO 639-1 codes in the user's order of preference. */
   languageCodes: string[];
 }

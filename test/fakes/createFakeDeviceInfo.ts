@@ -5,7 +5,6 @@ export function createFakeDeviceInfo(
 ): DeviceInfo {
   return {
     appVersion: '1.0.0',
-    isTablet: false,
     languageCodes: ['en'],
     ...overrides,
   };

@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
-import {IconCircle} from '../../components/IconCircle';
 import {MediaPhoto} from '../../components/MediaPhoto';
+import {RemovePhotoButton} from '../../components/RemovePhotoButton';
 import {Touchable} from '../../components/Touchable';
-import {sizes} from '../../theme/metrics';
 import {compareStyles} from './compareStyles';
 
 interface VariantPhotoProps {
@@ -26,31 +25,12 @@ export function VariantPhoto({variant, onRemove}: VariantPhotoProps) {
         onPress={() => navigation.navigate('ModelDetail', {modelId: model.id})}>
         <MediaPhoto path={model.coverUrl} />
       </Touchable>
-      <Touchable
-        aria-label={t('compare.remove', {
+      <RemovePhotoButton
+        label={t('compare.remove', {
           name: `${model.name} ${variant.name}`,
         })}
         onPress={onRemove}
-        style={styles.removeButton}>
-        <IconCircle
-          icon="close"
-          diameter={24}
-          color="textPrimary"
-          backgroundColor="overlay"
-        />
-      </Touchable>
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    padding: 4,
-  },
-});

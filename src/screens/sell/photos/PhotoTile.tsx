@@ -3,13 +3,13 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Icon} from '../../../components/Icon';
-import {IconCircle} from '../../../components/IconCircle';
 import {Photo} from '../../../components/Photo';
 import {ProgressBar} from '../../../components/ProgressBar';
+import {RemovePhotoButton} from '../../../components/RemovePhotoButton';
 import {Touchable} from '../../../components/Touchable';
 import type {ListingPhoto} from '../../../domain/listingForm/ListingFormValues';
 import {colors} from '../../../theme/colors';
-import {radii, sizes, spacing} from '../../../theme/metrics';
+import {radii, spacing} from '../../../theme/metrics';
 import {TILE_ASPECT_RATIO} from './tileAspectRatio';
 import type {UploadState} from './usePhotoUploads';
 import {usePhotoUri} from './usePhotoUri';
@@ -79,17 +79,10 @@ export function PhotoTile({
           style={styles.progress}
         />
       )}
-      <Touchable
-        aria-label={t('sell.photos.removeLabel', {position})}
+      <RemovePhotoButton
+        label={t('sell.photos.removeLabel', {position})}
         onPress={onRemove}
-        style={styles.removeButton}>
-        <IconCircle
-          icon="close"
-          diameter={24}
-          color="textPrimary"
-          backgroundColor="overlay"
-        />
-      </Touchable>
+      />
     </View>
   );
 }
@@ -110,14 +103,5 @@ const styles = StyleSheet.create({
     bottom: spacing.xs,
     left: spacing.xs,
     pointerEvents: 'none',
-  },
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    alignItems: 'flex-end',
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    padding: 3,
   },
 });

@@ -23,15 +23,7 @@ export const Figure = Node.create({
 
   renderHTML: ({node: {attrs}}) => [
     'figure',
-    // A stored source is relative to the server's root, and this page is not.
-    [
-      'img',
-      {
-        src: attrs.src.replace(/^media\//, '/media/'),
-        alt: attrs.alt,
-        contenteditable: 'false',
-      },
-    ],
+    ['img', {...attrs, contenteditable: 'false'}],
     ['figcaption', 0],
   ],
 

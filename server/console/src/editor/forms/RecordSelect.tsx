@@ -13,6 +13,7 @@ interface RecordSelectProps extends Pick<
   reference: 'brands' | 'models' | 'dealers' | 'users';
   filter?: object;
   multiple?: boolean;
+  autoFocus?: boolean;
 }
 
 /** Searches another resource on the server, and holds the chosen id or ids. */
@@ -21,6 +22,7 @@ export function RecordSelect({
   reference,
   filter,
   multiple,
+  autoFocus,
   label,
   validate,
   helperText,
@@ -34,6 +36,7 @@ export function RecordSelect({
     label,
     validate,
     helperText,
+    TextFieldProps: {autoFocus},
     // Some makers, such as Honda, are both a car brand and a bike brand.
     optionText: reference === 'brands' ? formatBrand : undefined,
   };

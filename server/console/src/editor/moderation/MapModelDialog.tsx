@@ -27,6 +27,7 @@ export function MapModelDialog({listing, onClose}: MapModelDialogProps) {
         source="modelId"
         label="Model"
         reference="models"
+        autoFocus
         filter={{vehicleType: listing.vehicleType}}
         validate={required()}
       />

@@ -4,8 +4,11 @@ import type {Request, Response} from 'express';
 
 const MIN_GZIP_BYTES = 1024;
 
-/** A cached result retains its whole chunk, which is 16 KiB by default. */
-const GZIP_OPTIONS = {level: 1, chunkSize: 4096};
+/**
+ * Sized for bodies of a few kilobytes: zlib clears less state on each call, and a
+ * cached result retains a 4 KiB chunk instead of a 16 KiB one.
+ */
+const GZIP_OPTIONS = {level: 1, windowBits: 13, memLevel: 5, chunkSize: 4096};
 
 /** A serialized response. Sending it again repeats no hashing or compression. */
 export class JsonPayload<Value> {

@@ -76,7 +76,10 @@ function scoreToken(index: ModelIndex, token: string): ScoresByModelId {
   const scores: ScoresByModelId = new Map();
   for (const [term, modelIds] of index.modelIdsByTerm) {
     const score = scoreTerm(token, term);
-    for (const id of score > 0 ? modelIds : []) {
+    if (score === 0) {
+      continue;
+    }
+    for (const id of modelIds) {
       scores.set(id, Math.max(score, scores.get(id) ?? 0));
     }
   }

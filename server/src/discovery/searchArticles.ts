@@ -1,10 +1,12 @@
-import {and, or, sql} from 'drizzle-orm';
+import {and, gt, or, sql} from 'drizzle-orm';
 import {
   articleSummaryFields,
   matchPublishedArticles,
 } from '../articles/articleQueries.js';
 import type {ArticleSummary} from '../articles/articleSchemas.js';
+import {addDays} from '../calendar.js';
 import type {AppContext} from '../context.js';
+import {matchOptional} from '../db/matchOptional.js';
 import {articles} from '../db/schema/articles.js';
 import {
   matchTextQuery,
@@ -15,6 +17,7 @@ import {
 import {memoizeByContext} from '../memoizeByContext.js';
 
 const MAX_ARTICLE_COUNT = 6;
+const RECENT_DAY_COUNT = 180;
 
 const getStatement = memoizeByContext(({db}) =>
   db
@@ -23,6 +26,7 @@ const getStatement = memoizeByContext(({db}) =>
     .where(
       and(
         matchPublishedArticles(sql.placeholder('now')),
+        matchOptional(articles.publishedAt, gt, 'since'),
         or(
           matchTextQuery(toSearchVector(articles.title), 'textQuery'),
           sql`${articles.modelIds} && ${sql.placeholder('modelIds')}::uuid[]`,
@@ -35,14 +39,18 @@ const getStatement = memoizeByContext(({db}) =>
 );
 
 /** The newest articles that are about one of `modelIds` or have `words` in their title. */
-export function searchArticles(
+export async function searchArticles(
   context: AppContext,
   modelIds: string[],
   words: string[],
 ): Promise<ArticleSummary[]> {
-  return getStatement(context).execute({
-    now: context.clock.now(),
-    textQuery: toTextQuery(words),
-    modelIds,
-  });
+  const now = context.clock.now();
+  const textQuery = toTextQuery(words);
+  const findArticles = (since?: Date): Promise<ArticleSummary[]> =>
+    getStatement(context).execute({now, since, textQuery, modelIds});
+  // A common word fills the result from recent articles, without sorting all matches.
+  const recentArticles = await findArticles(addDays(now, -RECENT_DAY_COUNT));
+  return recentArticles.length === MAX_ARTICLE_COUNT
+    ? recentArticles
+    : findArticles();
 }

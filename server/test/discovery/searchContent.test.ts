@@ -87,6 +87,15 @@ test('finds an article by words of its title, the last one incomplete', async ()
   expect((await fetchResults('fog wint')).articles).toMatchObject([{id}]);
 });
 
+test('finds an article that is years old', async () => {
+  const {id} = await createArticle(server, {
+    title: 'Fog lamps',
+    publishedAt: new Date('2020-01-01'),
+  });
+
+  expect((await fetchResults('fog')).articles).toMatchObject([{id}]);
+});
+
 test('finds a model under the new name of its brand', async () => {
   const {id, brandId} = await createModel(server);
   await fetchResults('warm up');

@@ -48,7 +48,9 @@ export const scenes: Scenes = {
     await openThread(context, /Rohit/);
     await app.failRequests(MESSAGES_PATH);
     await page.getByRole('textbox').fill('11 am suits me. See you then!');
-    await page.getByRole('button', {name: t('enquiries.send')}).click();
+    await page
+      .getByRole('button', {name: t('enquiries.send'), exact: true})
+      .click();
     await page.getByText(t('enquiries.notSent')).waitFor();
   },
   'thread-new': async ({app}) => {

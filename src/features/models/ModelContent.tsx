@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -12,6 +13,7 @@ import type {QueryState} from '../../hooks/QueryState';
 import {useContainerWidth} from '../../hooks/useContainerWidth';
 import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {PHOTO_ASPECT_RATIO, sizes, spacing} from '../../theme/metrics';
+import {QuoteSheet} from '../quote/QuoteSheet';
 import {ModelReviewsSection} from '../reviews/ModelReviewsSection';
 import {useRecordView} from '../shortlist/useRecordView';
 import {ModelHeader} from './ModelHeader';
@@ -36,10 +38,12 @@ interface ModelContentProps {
 
 export function ModelContent({model, query, onBack}: ModelContentProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const {width, onLayout} = useContainerWidth();
   const [chosenVariantId, setChosenVariantId] = useState<string>();
+  const [isQuoteOpen, setIsQuoteOpen] = useState(false);
   // A detail pane opens its first row unasked, which is no sign of interest.
   useRecordView(onBack && createModelSnapshot(model));
 
@@ -64,8 +68,16 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
     />
   );
   const primaryActions = model.status === 'launched' && variant && (
-    <ModelPrimaryActions model={model} variant={variant} isStacked={isWide} />
+    <ModelPrimaryActions
+      isStacked={isWide}
+      onBookingPress={() => openBooking(variant.id)}
+      onQuotePress={() => setIsQuoteOpen(true)}
+    />
   );
+
+  function openBooking(variantId: string): void {
+    navigation.navigate('BookTestDrive', {modelId: model.id, variantId});
+  }
 
   return (
     <View onLayout={onLayout} style={styles.container}>
@@ -142,6 +154,14 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
         <View style={!onBack && styles.paneActions}>
           <BottomActionBar>{primaryActions}</BottomActionBar>
         </View>
+      )}
+      {isQuoteOpen && variant && (
+        <QuoteSheet
+          model={model}
+          initialVariant={variant}
+          onClose={() => setIsQuoteOpen(false)}
+          onBookingPress={openBooking}
+        />
       )}
     </View>
   );

@@ -3,9 +3,8 @@ import {users} from '../src/db/schema/accounts.js';
 import {testLogins} from './testLogins.js';
 
 export async function createTestUsers(db: Database): Promise<void> {
-  const {seller, buyer, dealer, editor} = testLogins;
   await db
     .insert(users)
-    .values([seller, buyer, dealer, {...editor, role: 'editor'}])
+    .values(Object.values(testLogins))
     .onConflictDoNothing();
 }

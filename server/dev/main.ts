@@ -12,6 +12,7 @@ import {createDevContext} from './createDevContext.js';
 import {createScratchStorage} from './createScratchStorage.js';
 import {createTestUsers} from './createTestUsers.js';
 import {readDevEnvironment} from './devEnvironment.js';
+import {grantTestRoles} from './grantTestRoles.js';
 import {loadSampleData} from './sample-data/loadSampleData.js';
 import {TEST_OTP_CODE, testLogins} from './testLogins.js';
 
@@ -41,6 +42,7 @@ runCommand(async () => {
   if (!flags.empty && (await context.db.$count(brands)) === 0) {
     await loadSampleData(context);
   }
+  await grantTestRoles(context.db);
 
   // The browser preview runs on another origin; phones need no CORS.
   const app = express()

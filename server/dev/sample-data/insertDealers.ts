@@ -2,7 +2,6 @@ import {parse} from 'csv-parse/sync';
 import {z} from 'zod';
 import {dealers} from '../../src/db/schema/dealers.js';
 import {vehicleType} from '../../src/db/schema/enums.js';
-import {testLogins} from '../testLogins.js';
 import {getBrandId} from './catalogue/readSampleModels.js';
 import {createSampleId} from './createSampleId.js';
 import {readTextFile} from './dataFiles.js';
@@ -29,25 +28,21 @@ export async function insertDealers({tx}: SampleContext): Promise<void> {
     .array(dealerSchema)
     .parse(parse(readTextFile('dealers.csv'), {columns: true}));
   await tx.insert(dealers).values(
-    records.map(record => {
-      const id = getDealerId(record.city, record.name);
-      return {
-        id,
-        name: record.name,
-        brandIds: record.brands
-          .split('|')
-          .map(brandName => getBrandId(record.vehicleType, brandName)),
-        vehicleType: record.vehicleType,
-        lat: record.latitude,
-        lng: record.longitude,
-        addressText: record.address,
-        city: record.city,
-        phone: record.phone,
-        loginPhone: id === TEST_DEALER_ID ? testLogins.dealer.phone : null,
-        hours: record.hours,
-        verified: record.verified,
-      };
-    }),
+    records.map(record => ({
+      id: getDealerId(record.city, record.name),
+      name: record.name,
+      brandIds: record.brands
+        .split('|')
+        .map(brandName => getBrandId(record.vehicleType, brandName)),
+      vehicleType: record.vehicleType,
+      lat: record.latitude,
+      lng: record.longitude,
+      addressText: record.address,
+      city: record.city,
+      phone: record.phone,
+      hours: record.hours,
+      verified: record.verified,
+    })),
   );
 }
 

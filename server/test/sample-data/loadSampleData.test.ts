@@ -1,8 +1,11 @@
+import {eq, isNotNull} from 'drizzle-orm';
 import {expect, it, vi} from 'vitest';
 import {createTestUsers} from '../../dev/createTestUsers.js';
 import {createSampleId} from '../../dev/sample-data/createSampleId.js';
 import {loadSampleData} from '../../dev/sample-data/loadSampleData.js';
+import {users} from '../../src/db/schema/accounts.js';
 import {brands} from '../../src/db/schema/catalogue.js';
+import {dealers} from '../../src/db/schema/dealers.js';
 import {listings} from '../../src/db/schema/listings.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
 
@@ -10,6 +13,15 @@ import {setUpTestServer} from '../support/setUpTestServer.js';
 vi.setConfig({testTimeout: 240_000});
 
 const server = await setUpTestServer();
+
+it('gives no phone number access to the console', async () => {
+  await runLoad();
+
+  expect(await server.db.$count(users, eq(users.role, 'editor'))).toBe(0);
+  expect(await server.db.$count(dealers, isNotNull(dealers.loginPhone))).toBe(
+    0,
+  );
+});
 
 it('serves a sample model with its card photo and brochure', async () => {
   await runLoad();

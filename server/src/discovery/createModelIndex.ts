@@ -1,4 +1,5 @@
 import {splitWords} from './parseSearchText.js';
+import {toPhoneticKey} from './toPhoneticKey.js';
 
 /** Enough for `royalenfield`, `wagonr` and `xuv3xo`. */
 const MAX_JOINED_TOKEN_COUNT = 3;
@@ -8,27 +9,48 @@ export interface IndexedModel {
   brandName: string;
   name: string;
   bodyType: string;
+  vehicleType: string;
+  fuels: string[];
 }
 
+export type ModelIdsByTerm = Map<string, string[]>;
+
 export interface ModelIndex {
-  modelIdsByTerm: Map<string, string[]>;
+  modelIdsByTerm: ModelIdsByTerm;
+  modelIdsByPhoneticKey: ModelIdsByTerm;
+  /** By fuel, and by vehicle type in the singular and the plural. */
+  modelIdsByCategory: ModelIdsByTerm;
   brandWords: Set<string>;
 }
 
 export function createModelIndex(models: IndexedModel[]): ModelIndex {
-  const modelIdsByTerm = new Map<string, string[]>();
-  for (const {id, brandName, name, bodyType} of models) {
-    const terms = [brandName, name, bodyType].flatMap(listTerms);
-    for (const term of new Set(terms)) {
-      const modelIds = modelIdsByTerm.get(term) ?? [];
-      modelIds.push(id);
-      modelIdsByTerm.set(term, modelIds);
-    }
-  }
   return {
-    modelIdsByTerm,
+    modelIdsByTerm: groupModelIds(models, listModelTerms),
+    modelIdsByPhoneticKey: groupModelIds(models, model =>
+      listModelTerms(model).map(toPhoneticKey),
+    ),
+    modelIdsByCategory: groupModelIds(models, ({fuels, vehicleType}) => [
+      ...fuels,
+      vehicleType,
+      `${vehicleType}s`,
+    ]),
     brandWords: new Set(models.flatMap(model => splitWords(model.brandName))),
   };
+}
+
+function groupModelIds(
+  models: IndexedModel[],
+  listKeys: (model: IndexedModel) => string[],
+): ModelIdsByTerm {
+  const modelIdsByKey: ModelIdsByTerm = new Map();
+  for (const model of models) {
+    for (const key of new Set(listKeys(model))) {
+      const modelIds = modelIdsByKey.get(key) ?? [];
+      modelIds.push(model.id);
+      modelIdsByKey.set(key, modelIds);
+    }
+  }
+  return modelIdsByKey;
 }
 
 /** Drops accents and splits between letters and digits: `xuv700` is `xuv`, `700`. */
@@ -40,6 +62,10 @@ export function splitTokens(words: string[]): string[] {
         .replace(/[\u0300-\u036f]/g, '')
         .match(/\d+|\D+/g) ?? [],
   );
+}
+
+function listModelTerms({brandName, name, bodyType}: IndexedModel): string[] {
+  return [brandName, name, bodyType].flatMap(listTerms);
 }
 
 /** Each token of `name`, and each run of adjacent tokens joined. */

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {loadCatalogueRevision} from '../catalogue/loadCatalogueRevision.js';
+import {modelSummaryFields} from '../catalogue/modelQueries.js';
 import type {AppContext} from '../context.js';
 import {brands, models} from '../db/schema/catalogue.js';
 import {memoizeByContext} from '../memoizeByContext.js';
@@ -16,9 +17,10 @@ export async function loadModelIndex(context: AppContext): Promise<ModelIndex> {
   const cache = getCache(context);
   const revision = await loadCatalogueRevision(context);
   if (revision !== cache.revision) {
-    const {id, name, bodyType} = models;
+    const {id, name, brandName, bodyType, vehicleType, fuels} =
+      modelSummaryFields;
     const rows = await db
-      .select({id, name, bodyType, brandName: brands.name})
+      .select({id, name, brandName, bodyType, vehicleType, fuels})
       .from(models)
       .innerJoin(brands, eq(brands.id, models.brandId));
     cache.index = createModelIndex(rows);

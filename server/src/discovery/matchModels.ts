@@ -1,28 +1,79 @@
 import {distance} from 'fastest-levenshtein';
-import {splitTokens, type ModelIndex} from './createModelIndex.js';
+import {
+  splitTokens,
+  type ModelIdsByTerm,
+  type ModelIndex,
+} from './createModelIndex.js';
+import {toPhoneticKey} from './toPhoneticKey.js';
 
 const EXACT_SCORE = 3;
 const PREFIX_SCORE = 2;
 const MISSPELLING_SCORE = 1;
 
 const MIN_MISSPELLING_LENGTH = 4;
+/** Among unknown words, a shorter token resembles a name by chance too often. */
+const MIN_CORRECTED_LENGTH = 5;
 const MIN_DOUBLE_MISSPELLING_LENGTH = 7;
 
 /** A token that names a model even among unknown words, unlike `r` or `350`. */
 const DISTINCTIVE_TOKEN_PATTERN = /^\D{3,}$/;
 
+const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
+const MIN_PHONETIC_KEY_LENGTH = 2;
+
+/** Common words of a Hindi query that sound like a name: कीमत (price) like Comet. */
+const HINDI_STOP_WORDS = new Set(['कीमत', 'कार', 'बाइक', 'दाम', 'वाली']);
+
 type ScoresByModelId = Map<string, number>;
 
 /**
- * Returns the ids of the best matches for `words`. It tries every word, then the words
- * joined (`bale no`), then only those that are spelled exactly (`swift vxi price`).
+ * Returns the ids of the best matches for `words`. A fuel or a vehicle type narrows
+ * them (`electric scooter`), unless that would leave none (`diesel swift`).
  */
 export function matchModels(index: ModelIndex, words: string[]): string[] {
+  const {modelIdsByCategory} = index;
+  const categories = words.flatMap(word => {
+    const modelIds = modelIdsByCategory.get(word);
+    return modelIds ? [new Set(modelIds)] : [];
+  });
+  const nameWords = words.filter(word => !modelIdsByCategory.has(word));
+  const matchedIds =
+    nameWords.length > 0
+      ? matchNames(index, nameWords)
+      : [...(categories[0] ?? [])];
+  const narrowedIds = matchedIds.filter(id =>
+    categories.every(modelIds => modelIds.has(id)),
+  );
+  return narrowedIds.length > 0 ? narrowedIds : matchedIds;
+}
+
+/** Names are stored in Latin letters, so Devanagari is matched by sound. */
+function matchNames(index: ModelIndex, words: string[]): string[] {
   const tokens = splitTokens(words);
+  if (!tokens.some(token => DEVANAGARI_PATTERN.test(token))) {
+    return matchTokens(index.modelIdsByTerm, tokens);
+  }
+  const phoneticKeys = tokens
+    .filter(token => !HINDI_STOP_WORDS.has(token))
+    .map(toPhoneticKey)
+    .filter(key => key.length >= MIN_PHONETIC_KEY_LENGTH);
+  return matchTokens(index.modelIdsByPhoneticKey, phoneticKeys);
+}
+
+/**
+ * Tries every token, then the tokens joined (`bale no`), then only those that are
+ * known, first as typed (`swift vxi price`) and last as corrected (`swfit vxi`).
+ */
+function matchTokens(index: ModelIdsByTerm, tokens: string[]): string[] {
   const attempts = [
     () => scoreEveryToken(index, tokens),
     () => scoreEveryToken(index, tokens.length > 1 ? [tokens.join('')] : []),
     () => scoreKnownTokens(index, tokens),
+    () =>
+      scoreKnownTokens(
+        index,
+        tokens.map(token => correctSpelling(index, token)),
+      ),
   ];
   for (const scoreModels of attempts) {
     const scores = scoreModels();
@@ -34,7 +85,10 @@ export function matchModels(index: ModelIndex, words: string[]): string[] {
   return [];
 }
 
-function scoreEveryToken(index: ModelIndex, tokens: string[]): ScoresByModelId {
+function scoreEveryToken(
+  index: ModelIdsByTerm,
+  tokens: string[],
+): ScoresByModelId {
   const tokenScores = tokens.map(token => scoreToken(index, token));
   const modelIds = [...(tokenScores[0]?.keys() ?? [])].filter(id =>
     tokenScores.every(scores => scores.has(id)),
@@ -49,14 +103,13 @@ function scoreEveryToken(index: ModelIndex, tokens: string[]): ScoresByModelId {
 
 /** Scores a model by how many of `tokens` it has exactly. */
 function scoreKnownTokens(
-  {modelIdsByTerm}: ModelIndex,
+  index: ModelIdsByTerm,
   tokens: string[],
 ): ScoresByModelId {
-  const findModelIds = (token: string): string[] =>
-    modelIdsByTerm.get(token) ?? [];
+  const findModelIds = (token: string): string[] => index.get(token) ?? [];
   const joinedPairs = tokens
     .slice(1)
-    .map((token, index) => `${tokens[index]}${token}`);
+    .map((token, pairIndex) => `${tokens[pairIndex]}${token}`);
   const candidateIds = new Set(
     [
       ...tokens.filter(token => DISTINCTIVE_TOKEN_PATTERN.test(token)),
@@ -72,9 +125,16 @@ function scoreKnownTokens(
   return scores;
 }
 
-function scoreToken(index: ModelIndex, token: string): ScoresByModelId {
+function correctSpelling(index: ModelIdsByTerm, token: string): string {
+  if (token.length < MIN_CORRECTED_LENGTH) {
+    return token;
+  }
+  return [...index.keys()].find(term => isMisspelling(token, term)) ?? token;
+}
+
+function scoreToken(index: ModelIdsByTerm, token: string): ScoresByModelId {
   const scores: ScoresByModelId = new Map();
-  for (const [term, modelIds] of index.modelIdsByTerm) {
+  for (const [term, modelIds] of index) {
     const score = scoreTerm(token, term);
     if (score === 0) {
       continue;

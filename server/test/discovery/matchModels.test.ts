@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {createModelIndex} from '../../src/discovery/createModelIndex.js';
 import {matchModels} from '../../src/discovery/matchModels.js';
 import {parseSearchText} from '../../src/discovery/parseSearchText.js';
+import {BODY_TYPES} from '../../src/staff/catalogue/bodyTypes.js';
 
 const models = [
   ['Maruti Suzuki', 'Swift', 'hatchback'],
@@ -19,7 +20,16 @@ const models = [
   ['Royal Enfield', 'Classic 350', 'cruiser'],
   ['Royal Enfield', 'Hunter 350', 'street'],
   ['Honda', 'Activa 6G', 'scooter'],
-].map(([brandName, name, bodyType]) => ({id: name, brandName, name, bodyType}));
+  ['Ather', 'Rizta', 'scooter', 'electric'],
+  ['Honda', 'City', 'sedan'],
+].map(([brandName, name, bodyType, fuel = 'petrol']) => ({
+  id: name,
+  brandName,
+  name,
+  bodyType,
+  vehicleType: BODY_TYPES.car.some(type => type === bodyType) ? 'car' : 'bike',
+  fuels: [fuel],
+}));
 
 const index = createModelIndex(models);
 
@@ -50,17 +60,37 @@ test.each([
   ['creta vs seltos', ['Creta', 'Seltos']],
   ['enfield', ['Classic 350', 'Hunter 350']],
   ['royalenfield hunter', ['Hunter 350']],
-  ['scooter', ['Activa 6G']],
+  ['scooter', ['Activa 6G', 'Rizta']],
+  ['electric', ['Rizta']],
+  ['electric scooter', ['Rizta']],
+  ['electric swift', ['Swift']],
+  ['honda cars', ['City']],
+  ['swfit vxi', ['Swift']],
+  ['क्रेटा', ['Creta']],
+  ['मारुति स्विफ्ट', ['Swift']],
+  ['बलेनो की कीमत', ['Baleno']],
+  ['वैगनआर', ['Wagon R']],
+  ['फॉर्च्यूनर', ['Fortuner']],
+  ['महिंद्रा xuv 700', ['XUV700']],
+  ['रॉयल एनफ़ील्ड क्लासिक ३५०', ['Classic 350']],
 ])('matches "%s"', (text, expectedNames) => {
   expect(findNames(text)).toEqual(expectedNames);
 });
 
-test.each(['zzqx', 'asdfgh', 'lorem ipsum', '??', '%%', '2019', 'qwerty 350'])(
-  'matches nothing for "%s"',
-  text => {
-    expect(findNames(text)).toEqual([]);
-  },
-);
+test.each([
+  'zzqx',
+  'asdfgh',
+  'lorem ipsum',
+  '??',
+  '%%',
+  '2019',
+  'qwerty 350',
+  'electric zzqx',
+  'नमस्ते',
+  'की कीमत',
+])('matches nothing for "%s"', text => {
+  expect(findNames(text)).toEqual([]);
+});
 
 test('finds a model from every prefix of its full name', () => {
   fc.assert(

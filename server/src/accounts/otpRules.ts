@@ -4,6 +4,7 @@ import type {AppContext} from '../context.js';
 import {createKeyedHash} from '../createKeyedHash.js';
 import type {otpCodes} from '../db/schema/accounts.js';
 import {ApiError} from '../http/ApiError.js';
+import {toAsciiDigits} from '../toAsciiDigits.js';
 
 export const OTP_LIFETIME_MS = 10 * MINUTE_MS;
 export const OTP_RESEND_DELAY_MS = 30_000;
@@ -14,7 +15,7 @@ export type OtpRow = typeof otpCodes.$inferSelect;
 
 export const otpCodeSchema = z
   .string()
-  .trim()
+  .overwrite(code => toAsciiDigits(code).replace(/\s/g, ''))
   .length(6)
   .regex(/^\d+$/, 'Must have only the digits 0 to 9');
 

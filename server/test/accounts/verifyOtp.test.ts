@@ -142,3 +142,18 @@ test('forgets a number that never signed in', async () => {
 
   expect(await server.db.$count(otpCodes)).toBe(0);
 });
+
+test('accepts a code that has spaces between its digits', async () => {
+  await requestCode();
+
+  await verifyCode([...OTP_CODE].join(' ')).expect(200);
+});
+
+test('accepts a code in Devanagari digits', async () => {
+  const code = OTP_CODE.replace(/\d/g, digit =>
+    '०१२३४५६७८९'.charAt(Number(digit)),
+  );
+  await requestCode();
+
+  await verifyCode(code).expect(200);
+});

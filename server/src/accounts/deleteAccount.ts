@@ -4,6 +4,7 @@ import {matchOpenBookings} from '../bookings/bookingQueries.js';
 import type {AppContext} from '../context.js';
 import {runTransaction} from '../db/database.js';
 import {otpCodes, users} from '../db/schema/accounts.js';
+import {auditEntries} from '../db/schema/auditEntries.js';
 import {bookings} from '../db/schema/bookings.js';
 import {enqueueJob} from '../jobs/enqueueJob.js';
 import {deleteOrphanedPhotosJob} from '../uploads/deleteOrphanedPhotosJob.js';
@@ -40,6 +41,13 @@ export async function deleteAccount(
       .set({name: null, phone: null})
       .where(isOwnBooking);
     await tx.delete(otpCodes).where(eq(otpCodes.phone, phone));
+    if (user) {
+      // An entry about a user is labelled with the last digits of their number.
+      await tx
+        .update(auditEntries)
+        .set({recordLabel: 'Deleted account'})
+        .where(eq(auditEntries.recordId, user.id));
+    }
     // Foreign keys delete sessions, listings, reviews, enquiries and reports, and
     // unlink feedback and uploads.
     await tx.delete(users).where(eq(users.phone, phone));

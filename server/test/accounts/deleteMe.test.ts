@@ -11,6 +11,7 @@ import {createModel, createVariant} from '../factories/catalogue.js';
 import {createDealer} from '../factories/dealers.js';
 import {createListing, createUpload} from '../factories/listings.js';
 import {
+  createEditor,
   createPhone,
   createSignedInUser,
   signInUser,
@@ -117,6 +118,19 @@ test('keeps feedback without its author', async () => {
 
   expect(await server.db.select().from(feedback)).toMatchObject([
     {userId: null, text: 'Add tractors'},
+  ]);
+});
+
+test("erases the number's last digits from the audit log", async () => {
+  const editor = await createEditor(server);
+  const user = await createSignedInUser(server);
+  await editor.client.post(`/staff/users/${user.id}/suspend`).expect(200);
+
+  await user.client.delete('/me');
+
+  const {body} = await editor.client.get('/staff/audit-entries');
+  expect(body.items).toMatchObject([
+    {action: 'suspend', recordLabel: 'Deleted account'},
   ]);
 });
 

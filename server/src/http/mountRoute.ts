@@ -31,7 +31,8 @@ export function mountRoute(
     if (params?.error) {
       throw new ApiError('NOT_FOUND', 'The path names no existing record');
     }
-    const query = route.query && parseInput(route.query, request.query);
+    const query =
+      route.query && parseInput(route.query, omitEmptyValues(request.query));
     if (route.body) {
       await readBody(request, response);
     }
@@ -87,4 +88,11 @@ async function authorizeRequest(
     throw new ApiError('ACCOUNT_SUSPENDED', 'This account is suspended');
   }
   return user;
+}
+
+/** `?priceMax=` is an unset filter; coercion would read it as 0. */
+function omitEmptyValues(query: Request['query']): Request['query'] {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
 }

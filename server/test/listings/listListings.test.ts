@@ -127,3 +127,12 @@ test('reports statuses of public listings only', async () => {
     {id: sold.id, status: 'sold', price: sold.price},
   ]);
 });
+
+test.each(['priceMax', 'kmMax', 'city', 'sort'])(
+  'ignores an empty %s parameter',
+  async name => {
+    const listing = await createListing(server);
+
+    expect(await fetchIds({[name]: ''})).toEqual([listing.id]);
+  },
+);

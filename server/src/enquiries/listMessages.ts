@@ -64,6 +64,10 @@ function getSellerPhone(row: EnquiryDetailRow): string | null {
   if (row.enquiry.isBlockedByBuyer || row.enquiry.isBlockedBySeller) {
     return null;
   }
+  // A listing that was taken down, perhaps for fraud, must not offer a call.
+  if (row.listing?.status === 'rejected') {
+    return null;
+  }
   if (row.seller && row.listing?.contactPreference === 'chatAndCall') {
     return row.seller.phone;
   }

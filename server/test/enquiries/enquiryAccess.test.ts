@@ -92,6 +92,21 @@ test('gives no number to the seller', async () => {
   expect(response.text).not.toContain('+91');
 });
 
+test('gives no number for a listing that was taken down', async () => {
+  const editor = await createEditor(server);
+  const {id, buyer, listing} = await createListingEnquiry(server, {
+    contactPreference: 'chatAndCall',
+  });
+  await editor.client
+    .post(`/staff/listings/${listing.id}/take-down`)
+    .send({reason: 'Fraud'})
+    .expect(200);
+
+  const response = await buyer.client.get(`/enquiries/${id}/messages`);
+
+  expect(response.body.sellerPhone).toBeNull();
+});
+
 test('gives no number to a blocked buyer', async () => {
   const {id, buyer, seller} = await createListingEnquiry(server, {
     contactPreference: 'chatAndCall',

@@ -6,17 +6,19 @@ import {SMS_TEMPLATE_NAMES} from './sms/smsTemplates.js';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../.env', import.meta.url));
 
-const wholeNumber = z
+const wholeNumberSchema = z
   .string()
   .regex(/^\d+$/, 'must be a whole number')
   .transform(Number);
 
-const dailyCap = wholeNumber.pipe(z.number().min(1, 'must be at least 1'));
+const dailyCapSchema = wholeNumberSchema.pipe(
+  z.number().min(1, 'must be at least 1'),
+);
 
 const {signInCodeCaps, notificationCaps} = DEFAULT_SMS_SETTINGS;
 
 /** `signInCode=1107…,listingApproved=1107…` */
-const smsTemplateIds = z
+const smsTemplateIdsSchema = z
   .string()
   .transform(text =>
     Object.fromEntries(text.split(',').map(pair => pair.trim().split('='))),
@@ -36,13 +38,13 @@ export const environmentSchema = z.object({
     protocol: /^postgres(ql)?$/,
     error: 'must be a postgres:// URL',
   }),
-  DATABASE_POOL_SIZE: wholeNumber.pipe(z.number().min(2)).default(10),
+  DATABASE_POOL_SIZE: wholeNumberSchema.pipe(z.number().min(2)).default(10),
   HOST: z.string().default('0.0.0.0'),
-  PORT: wholeNumber.pipe(z.number().max(65535)).default(4000),
+  PORT: wholeNumberSchema.pipe(z.number().max(65535)).default(4000),
   PUBLIC_URL: z
     .url({protocol: /^https?$/, error: 'must be an http(s):// URL'})
     .transform(url => new URL(url).origin),
-  TRUST_PROXY_HOPS: wholeNumber,
+  TRUST_PROXY_HOPS: wholeNumberSchema,
   AUTH_SECRET: z.string().min(32, 'must have at least 32 characters'),
   MEDIA_STORE_URL: z.url({
     protocol: /^(file|s3)$/,
@@ -57,13 +59,15 @@ export const environmentSchema = z.object({
       url => !/^\w+:\/\/[^/?]*@/.test(url),
       'must have its credentials in the query, not before the host',
     ),
-  SMS_TEMPLATE_IDS: smsTemplateIds.default({}),
-  SMS_DAILY_CODES_PER_RECIPIENT: dailyCap.default(signInCodeCaps.perRecipient),
-  SMS_DAILY_CODES_PER_SERVER: dailyCap.default(signInCodeCaps.perServer),
-  SMS_DAILY_NOTIFICATIONS_PER_RECIPIENT: dailyCap.default(
+  SMS_TEMPLATE_IDS: smsTemplateIdsSchema.default({}),
+  SMS_DAILY_CODES_PER_RECIPIENT: dailyCapSchema.default(
+    signInCodeCaps.perRecipient,
+  ),
+  SMS_DAILY_CODES_PER_SERVER: dailyCapSchema.default(signInCodeCaps.perServer),
+  SMS_DAILY_NOTIFICATIONS_PER_RECIPIENT: dailyCapSchema.default(
     notificationCaps.perRecipient,
   ),
-  SMS_DAILY_NOTIFICATIONS_PER_SERVER: dailyCap.default(
+  SMS_DAILY_NOTIFICATIONS_PER_SERVER: dailyCapSchema.default(
     notificationCaps.perServer,
   ),
   ANDROID_CERT_FINGERPRINT: z
@@ -91,9 +95,9 @@ export function readEnvironment<Schema extends z.ZodObject>(
   if (result.success) {
     return result.data;
   }
-  const problems = result.error.issues.map(issue => {
+  const errorMessages = result.error.issues.map(issue => {
     const name = String(issue.path[0]);
     return `${name} ${process.env[name] ? issue.message : 'is not set'}`;
   });
-  throw new Error(`Invalid settings: ${problems.join('; ')}`);
+  throw new Error(`Invalid settings: ${errorMessages.join('; ')}`);
 }

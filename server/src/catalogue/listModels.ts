@@ -132,7 +132,7 @@ async function loadModelPage(
   );
 }
 
-/** One variant must satisfy both filters: a cheap petrol and a dear diesel is no match. */
+/** One variant must satisfy both filters: `fuel` and the price range cannot match different ones. */
 function matchFuelAndPrice(db: Database, query: ModelQuery): SQL | undefined {
   if (
     !query.fuel &&

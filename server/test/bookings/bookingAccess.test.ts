@@ -118,9 +118,15 @@ test("adds a signed-in caller's own bookings to a lookup", async () => {
 test("pages through the caller's number, open bookings soonest first", async () => {
   server.clock.setTime('2027-03-10T12:00:00+05:30');
   const {client, phone} = await createSignedInUser(server);
-  const later = await createGuestBooking(server, {phone, date: '2027-03-20'});
+  const laterBooking = await createGuestBooking(server, {
+    phone,
+    date: '2027-03-20',
+  });
   const closed = await createGuestBooking(server, {phone, date: '2027-03-11'});
-  const sooner = await createGuestBooking(server, {phone, date: '2027-03-12'});
+  const earlierBooking = await createGuestBooking(server, {
+    phone,
+    date: '2027-03-12',
+  });
   await createGuestBooking(server);
   await cancelAsGuest(server, closed);
 

@@ -49,14 +49,18 @@ test("keeps specification groups in the editor's order", async () => {
 
 test('orders similar models by closeness in price', async () => {
   const {modelId} = await createVariant(server, {exShowroomPrice: 1_000_000});
-  const far = await createVariant(server, {exShowroomPrice: 3_000_000});
-  const near = await createVariant(server, {exShowroomPrice: 900_000});
+  const distantPriceVariant = await createVariant(server, {
+    exShowroomPrice: 3_000_000,
+  });
+  const closePriceVariant = await createVariant(server, {
+    exShowroomPrice: 900_000,
+  });
 
   const response = await server.guest.get(`/models/${modelId}`);
 
   expect(response.body.similarModels).toMatchObject([
-    {id: near.modelId},
-    {id: far.modelId},
+    {id: closePriceVariant.modelId},
+    {id: distantPriceVariant.modelId},
   ]);
 });
 

@@ -55,7 +55,7 @@ test('ignores letter case and an invisible character at any index', () => {
       fc.constantFrom(...fraudMessages, ...ordinaryMessages),
       fc.nat(40),
       (message, index) => {
-        const disguised = `${message.slice(0, index)}\u200b${message.slice(index)}`;
+        const obfuscatedMessage = `${message.slice(0, index)}\u200b${message.slice(index)}`;
 
         expect(detectFraudSignal(disguised.toUpperCase())).toBe(
           detectFraudSignal(message),

@@ -80,14 +80,14 @@ test('refuses more than 100 listing ids', async () => {
 });
 
 test('reports only the listings that a guest names', async () => {
-  const named = await createListing(server);
+  const watchedListing = await createListing(server);
   await createListing(server);
-  const stream = await openSettledStream({listingIds: [named.id]});
+  const stream = await openSettledStream({listingIds: [watchedListing.id]});
 
   await server.db.update(listings).set({status: 'sold'});
 
   expect(await readPendingEvents(stream)).toEqual([
-    {type: 'listing', id: named.id},
+    {type: 'listing', id: watchedListing.id},
   ]);
 });
 

@@ -11,7 +11,7 @@ const phone = `+91${NATIONAL_NUMBER}`;
 const server = await setUpTestServer();
 
 /** PostgreSQL reports a violated CHECK with the whole row, phone number included. */
-async function withRefusedWrites(tableName: string, action: () => unknown) {
+async function runWithRefusedWrites(tableName: string, action: () => unknown) {
   const pool = server.db.$client;
   await pool.query(
     `ALTER TABLE ${tableName} ADD CONSTRAINT refuse_writes CHECK (false) NOT VALID`,
@@ -39,7 +39,7 @@ test('logs no code, token or phone number in a sign-in and a booking with failur
   context.smsSender = createGatewaySmsSender(gateway.urlTemplate, 10);
   await postAsGuest('/auth/otp/request', {phone}).expect(503);
   context.smsSender = server.smsSender;
-  await withRefusedWrites('otp_codes', () =>
+  await runWithRefusedWrites('otp_codes', () =>
     postAsGuest('/auth/otp/request', {phone}).expect(500),
   );
   await postAsGuest('/auth/otp/request', {phone}).expect(200);
@@ -47,17 +47,17 @@ test('logs no code, token or phone number in a sign-in and a booking with failur
   const verification = JSON.stringify({phone, code: OTP_CODE});
   await postAsGuest('/auth/otp/verify', `${verification}x`).expect(400);
   const {body: session} = await postAsGuest('/auth/otp/verify', verification);
-  await withRefusedWrites('sessions', () =>
+  await runWithRefusedWrites('sessions', () =>
     postAsGuest('/auth/refresh', session).expect(500),
   );
   const {body: booking} = await prepareBooking(server, {phone});
-  await withRefusedWrites('bookings', () =>
+  await runWithRefusedWrites('bookings', () =>
     postAsGuest('/bookings', booking)
       .auth(session.accessToken, {type: 'bearer'})
       .expect(500),
   );
   const {body: created} = await postAsGuest('/bookings', booking).expect(201);
-  await withRefusedWrites('bookings', () =>
+  await runWithRefusedWrites('bookings', () =>
     server.guest
       .post(`/bookings/${booking.id}/cancel`)
       .set('X-Booking-Token', created.bookingToken)

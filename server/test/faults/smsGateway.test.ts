@@ -30,15 +30,24 @@ async function requestCode(phone = createPhone()) {
   return server.guest.post('/auth/otp/request').send({phone});
 }
 
-test('a gateway timeout gives 503, and the user can retry at once', async () => {
+test('a gateway timeout gives 503', async () => {
   const phone = createPhone();
   await useHangingGateway(10);
 
   const {status, body} = await requestCode(phone);
 
   expect([status, body.errorCode]).toEqual([503, 'SMS_UNAVAILABLE']);
+});
+
+test('a user can retry at once after a gateway timeout', async () => {
+  const phone = createPhone();
+  await useHangingGateway(10);
+  await requestCode(phone);
   server.context.smsSender = server.smsSender;
-  expect((await requestCode(phone)).status).toBe(200);
+
+  const {status} = await requestCode(phone);
+
+  expect(status).toBe(200);
 });
 
 test('requests that wait for the gateway do not exhaust the database pool', async () => {

@@ -10,9 +10,9 @@ const server = await setUpTestServer();
 async function createSellerWithDraft() {
   const seller = await createSignedInUser(server);
   const body = await createListingBody(server, seller.id);
-  const publish = (changes = {}) =>
+  const publishListing = (changes = {}) =>
     seller.client.post('/listings').send({...body, ...changes});
-  return {seller, body, publish};
+  return {seller, body, publishListing};
 }
 
 test('a guest cannot publish', async () => {
@@ -22,9 +22,9 @@ test('a guest cannot publish', async () => {
 });
 
 test('a published listing is pending and chat-only', async () => {
-  const {body, publish} = await createSellerWithDraft();
+  const {body, publishListing} = await createSellerWithDraft();
 
-  const response = await publish({status: 'live'}).expect(201);
+  const response = await publishListing({status: 'live'}).expect(201);
 
   expect(response.body).toMatchObject({
     ...body,
@@ -34,25 +34,27 @@ test('a published listing is pending and chat-only', async () => {
 });
 
 test('concurrent repeats create one listing', async () => {
-  const {seller, publish} = await createSellerWithDraft();
+  const {seller, publishListing} = await createSellerWithDraft();
 
-  await Promise.all(Array.from({length: 12}, () => publish().expect(201)));
+  await Promise.all(
+    Array.from({length: 12}, () => publishListing().expect(201)),
+  );
 
   expect((await seller.client.get('/me/listings')).body.items).toHaveLength(1);
 });
 
 test('refuses a repeated id with other content', async () => {
-  const {publish} = await createSellerWithDraft();
-  await publish();
+  const {publishListing} = await createSellerWithDraft();
+  await publishListing();
 
-  const response = await publish({price: 9_000});
+  const response = await publishListing({price: 9_000});
 
   expect(response.body.errorCode).toBe('ID_CONFLICT');
 });
 
 test("refuses the id of another seller's listing", async () => {
-  const {body, publish} = await createSellerWithDraft();
-  await publish();
+  const {body, publishListing} = await createSellerWithDraft();
+  await publishListing();
   const otherUser = await createSignedInUser(server);
 
   await otherUser.client.post('/listings').send(body).expect(409);
@@ -76,45 +78,45 @@ test.each([
   ['modelId', randomUUID()],
   ['customModelName', 'Named as well as chosen'],
 ])('reports an invalid %s under its field (%#)', async (fieldName, value) => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
 
-  const response = await publish({[fieldName]: value}).expect(422);
+  const response = await publishListing({[fieldName]: value}).expect(422);
 
   expect(Object.keys(response.body.fieldErrors)).toEqual([fieldName]);
 });
 
 test('the current year starts at midnight in India', async () => {
   server.clock.setTime('2030-12-31T18:30:00Z');
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
 
-  await publish({year: 2031}).expect(201);
+  await publishListing({year: 2031}).expect(201);
 });
 
 test.each([
   ['discontinued', 201],
   ['upcoming', 422],
 ] as const)('a model that is %s gives %i', async (status, expectedStatus) => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
   const model = await createModel(server, {status});
 
-  await publish({brandId: model.brandId, modelId: model.id}).expect(
+  await publishListing({brandId: model.brandId, modelId: model.id}).expect(
     expectedStatus,
   );
 });
 
 test('refuses a variant of another model', async () => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
   const variant = await createVariant(server);
 
-  const response = await publish({variantId: variant.id});
+  const response = await publishListing({variantId: variant.id});
 
   expect(response.body.fieldErrors).toHaveProperty('variantId');
 });
 
 test('accepts typed names in place of catalogue ids', async () => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
 
-  const response = await publish({
+  const response = await publishListing({
     brandId: undefined,
     modelId: undefined,
     customBrandName: ' Premier ',
@@ -128,19 +130,21 @@ test('accepts typed names in place of catalogue ids', async () => {
 });
 
 test("refuses another user's photo", async () => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
   const url = await createUpload(server, (await createUser(server)).id);
 
-  const response = await publish({photoUrls: [url]});
+  const response = await publishListing({photoUrls: [url]});
 
   expect(response.body.fieldErrors.photoUrls.errorCode).toBe('NOT_FOUND');
 });
 
 test('refuses the 51st listing of a day', async () => {
-  const {publish} = await createSellerWithDraft();
+  const {publishListing} = await createSellerWithDraft();
   await Promise.all(
-    Array.from({length: 50}, () => publish({id: randomUUID()}).expect(201)),
+    Array.from({length: 50}, () =>
+      publishListing({id: randomUUID()}).expect(201),
+    ),
   );
 
-  await publish().expect(429);
+  await publishListing().expect(429);
 });

@@ -18,9 +18,9 @@ async function createModerationCase(
     ...values,
   });
   const editor = await createEditor(server);
-  const moderate = (action: string, body: object = DECISION) =>
+  const moderateListing = (action: string, body: object = DECISION) =>
     editor.client.post(`/staff${ownListing.path}/${action}`).send(body);
-  return {...ownListing, editor, moderate};
+  return {...ownListing, editor, moderateListing};
 }
 
 describe.each([
@@ -37,18 +37,20 @@ describe.each([
   });
 
   test('refuses an empty body', async () => {
-    const {moderate} = await createModerationCase({status});
+    const {moderateListing} = await createModerationCase({status});
 
-    await moderate(action, {}).expect(422);
+    await moderateListing(action, {}).expect(422);
   });
 
   test('succeeds and is audited once when repeated concurrently', async () => {
-    const {moderate, editor, listing} = await createModerationCase({status});
+    const {moderateListing, editor, listing} = await createModerationCase({
+      status,
+    });
     const body = {...DECISION, modelId: (await createModel(server)).id};
 
     const responses = await Promise.all([
-      moderate(action, body),
-      moderate(action, body),
+      moderateListing(action, body),
+      moderateListing(action, body),
     ]);
 
     expect(responses.map(({status}) => status).sort()).toEqual([200, 409]);
@@ -59,9 +61,9 @@ describe.each([
 });
 
 test('approval makes a listing live for 60 days', async () => {
-  const {moderate, path} = await createModerationCase();
+  const {moderateListing, path} = await createModerationCase();
 
-  await moderate('approve');
+  await moderateListing('approve');
 
   expect((await server.guest.get(path)).body).toMatchObject({
     status: 'live',
@@ -73,9 +75,9 @@ test.each([
   ['approve', 'is now live'],
   ['reject', 'was not approved'],
 ])('%s sends the seller an SMS', async (action, expectedText) => {
-  const {moderate, seller} = await createModerationCase();
+  const {moderateListing, seller} = await createModerationCase();
 
-  await moderate(action);
+  await moderateListing(action);
   await server.runQueuedJobs();
 
   expect(server.smsSender.sentMessages).toMatchObject([
@@ -84,8 +86,8 @@ test.each([
 });
 
 test('sends no SMS about a status that the listing has left', async () => {
-  const {moderate, client, path} = await createModerationCase();
-  await moderate('approve');
+  const {moderateListing, client, path} = await createModerationCase();
+  await moderateListing('approve');
   await client.post(`${path}/mark-sold`);
 
   await server.runQueuedJobs();
@@ -94,19 +96,19 @@ test('sends no SMS about a status that the listing has left', async () => {
 });
 
 test('approval is refused after an edit by the seller', async () => {
-  const {moderate, client, path} = await createModerationCase();
+  const {moderateListing, client, path} = await createModerationCase();
   await client.patch(path).send({description: 'Unseen'});
 
-  const response = await moderate('approve');
+  const response = await moderateListing('approve');
 
   expect(response.body.errorCode).toBe('VERSION_CONFLICT');
 });
 
 test('approval never makes a concurrent edit live', async () => {
-  const {moderate, client, path} = await createModerationCase();
+  const {moderateListing, client, path} = await createModerationCase();
 
   await Promise.all([
-    moderate('approve'),
+    moderateListing('approve'),
     client.patch(path).send({description: 'Unseen'}),
   ]);
 
@@ -115,15 +117,15 @@ test('approval never makes a concurrent edit live', async () => {
 
 test('approval is refused for a suspended seller', async () => {
   const seller = await createUser(server, {suspendedAt: server.clock.now()});
-  const {moderate} = await createModerationCase({sellerId: seller.id});
+  const {moderateListing} = await createModerationCase({sellerId: seller.id});
 
-  await moderate('approve').expect(409);
+  await moderateListing('approve').expect(409);
 });
 
 test('a rejection gives the seller its reason', async () => {
-  const {moderate, client, path} = await createModerationCase();
+  const {moderateListing, client, path} = await createModerationCase();
 
-  await moderate('reject');
+  await moderateListing('reject');
 
   expect((await client.get(path)).body).toMatchObject({
     status: 'rejected',
@@ -132,24 +134,24 @@ test('a rejection gives the seller its reason', async () => {
 });
 
 test('a listing that was taken down is private and cannot be renewed', async () => {
-  const {moderate, client, path} = await createModerationCase({
+  const {moderateListing, client, path} = await createModerationCase({
     status: 'expired',
   });
 
-  await moderate('take-down');
+  await moderateListing('take-down');
 
   await server.guest.get(path).expect(404);
   await client.post(`${path}/renew`).expect(409);
 });
 
 test('mapping replaces typed names and keeps the status', async () => {
-  const {moderate} = await createModerationCase({
+  const {moderateListing} = await createModerationCase({
     customBrandName: 'maruthi',
     customModelName: 'swfit',
   });
   const model = await createModel(server, {name: 'Swift'});
 
-  const response = await moderate('map-model', {
+  const response = await moderateListing('map-model', {
     expectedVersion: 1,
     modelId: model.id,
   });
@@ -164,10 +166,10 @@ test('mapping replaces typed names and keeps the status', async () => {
 });
 
 test('a car cannot be mapped to a bike model', async () => {
-  const {moderate} = await createModerationCase();
+  const {moderateListing} = await createModerationCase();
   const {id: modelId} = await createModel(server, {vehicleType: 'bike'});
 
-  await moderate('map-model', {expectedVersion: 1, modelId}).expect(422);
+  await moderateListing('map-model', {expectedVersion: 1, modelId}).expect(422);
 });
 
 test('the pending queue is paged oldest first', async () => {

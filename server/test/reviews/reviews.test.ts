@@ -142,9 +142,9 @@ describe('changing', () => {
 
   test.each(['patch', 'delete'])('refuses %s by another user', async method => {
     const {review} = await postReview();
-    const stranger = await createSignedInUser(server);
+    const otherUser = await createSignedInUser(server);
 
-    await stranger.client[method](`/reviews/${review.id}`)
+    await otherUser.client[method](`/reviews/${review.id}`)
       .send({stars: 1})
       .expect(403);
   });

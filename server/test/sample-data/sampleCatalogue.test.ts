@@ -8,19 +8,19 @@ import {readSampleModels} from '../../dev/sample-data/catalogue/readSampleModels
 const models = readSampleModels();
 
 it('gives every model at least five distinct photos', () => {
-  const offenders = models.filter(
+  const invalidModels = models.filter(
     model => new Set(getGalleryImageKeys(model)).size < 5,
   );
 
-  expect(offenders.map(model => model.slug)).toEqual([]);
+  expect(invalidModels.map(model => model.slug)).toEqual([]);
 });
 
 it('gives every variant at least 20 specs', () => {
-  const offenders = models.filter(model =>
+  const invalidModels = models.filter(model =>
     model.variants.some(({specs}) => Object.values(specs).flat().length < 20),
   );
 
-  expect(offenders.map(model => model.slug)).toEqual([]);
+  expect(invalidModels.map(model => model.slug)).toEqual([]);
 });
 
 it('uses the same spec labels for every combustion car', () => {
@@ -47,12 +47,12 @@ it.each(['car', 'bike'])(
         model.status !== 'discontinued',
     );
 
-    const offenders = list
+    const invalidModels = list
       .slice(1)
       .filter(
         (model, index) => getCoverPaint(model) === getCoverPaint(list[index]),
       );
 
-    expect(offenders.map(model => model.slug)).toEqual([]);
+    expect(invalidModels.map(model => model.slug)).toEqual([]);
   },
 );

@@ -22,11 +22,11 @@ function createImage(width = 400, height = 300, seed = 1) {
 
 async function createUploader() {
   const user = await createSignedInUser(server);
-  const upload = (content: Buffer) =>
+  const uploadPhoto = (content: Buffer) =>
     user.client.post('/media').attach('photo', content, 'photo.jpg');
   const uploadImage = async (image = createImage()): Promise<string> =>
-    (await upload(await image.toBuffer()).expect(201)).body.url;
-  return {...user, upload, uploadImage};
+    (await uploadPhoto(await image.toBuffer()).expect(201)).body.url;
+  return {...user, uploadPhoto, uploadImage};
 }
 
 async function createListingWithPhoto(image = createImage()) {
@@ -44,10 +44,10 @@ test('a guest cannot upload', async () => {
 });
 
 test('rotates a photo and limits it to 1600 pixels', async () => {
-  const {upload} = await createUploader();
+  const {uploadPhoto} = await createUploader();
   const image = createImage(3200, 1600).withMetadata({orientation: 6});
 
-  const response = await upload(await image.toBuffer());
+  const response = await uploadPhoto(await image.toBuffer());
 
   expect(response.body).toMatchObject({width: 800, height: 1600});
 });
@@ -72,36 +72,36 @@ test('gives concurrent uploads separate URLs', async () => {
 });
 
 test('refuses a file over 10 MB', async () => {
-  const {upload} = await createUploader();
+  const {uploadPhoto} = await createUploader();
 
-  await upload(Buffer.alloc(10 * 1024 * 1024 + 1)).expect(413);
+  await uploadPhoto(Buffer.alloc(10 * 1024 * 1024 + 1)).expect(413);
 });
 
 test.each(['', 'not a photo'])('refuses the file content "%s"', async text => {
-  const {upload} = await createUploader();
+  const {uploadPhoto} = await createUploader();
 
-  const response = await upload(Buffer.from(text));
+  const response = await uploadPhoto(Buffer.from(text));
 
   expect(response.body.errorCode).toBe('PHOTO_INVALID');
 });
 
 test('refuses the 301st upload of a day', async () => {
-  const {upload, uploadImage} = await createUploader();
+  const {uploadPhoto, uploadImage} = await createUploader();
   await uploadImage();
   await server.db.update(rateLimits).set({points: 300});
 
-  await upload(await createImage().toBuffer()).expect(429);
+  await uploadPhoto(await createImage().toBuffer()).expect(429);
 });
 
 test('refuses a photo over 50 megapixels', async () => {
-  const {upload} = await createUploader();
+  const {uploadPhoto} = await createUploader();
   const image = sharp({
     create: {width: 8_000, height: 6_400, channels: 3, background: 'grey'},
   });
 
-  await upload(await image.jpeg({optimiseCoding: false}).toBuffer()).expect(
-    413,
-  );
+  await uploadPhoto(
+    await image.jpeg({optimiseCoding: false}).toBuffer(),
+  ).expect(413);
 });
 
 test('does not treat a text field as a file path', async () => {

@@ -46,7 +46,7 @@ export function detectFraudSignal(message: string): FraudSignal | null {
   const text = normalizeMessage(message);
   const requestText = removeHarmlessClauses(text);
   const signal = FRAUD_SIGNALS.find(candidate => {
-    // The army story relies on negations: "I cannot meet".
+    // `armyTransfer` messages rely on negations: "I cannot meet".
     const searchedText = candidate === 'armyTransfer' ? text : requestText;
     return RULES[candidate].some(rule =>
       rule.every(pattern => pattern.test(searchedText)),

@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {brands} from '../db/schema/catalogue.js';
 import {defineRoute} from '../http/defineRoute.js';
@@ -19,7 +19,7 @@ export const listBrands = defineRoute({
         .select({id, name, vehicleType, logoUrl})
         .from(brands)
         .where(query.vehicleType && eq(vehicleType, query.vehicleType))
-        .orderBy(name);
+        .orderBy(sql`lower(${name})`);
       return {items, nextCursor: null};
     }),
 });

@@ -136,6 +136,6 @@ test("pages through the caller's number, open bookings soonest first", async () 
     .query({cursor: firstPage.body.nextCursor});
 
   expect(getIds([...firstPage.body.items, ...secondPage.body.items])).toEqual(
-    getIds([sooner, later, closed]),
+    getIds([earlierBooking, laterBooking, closed]),
   );
 });

@@ -57,7 +57,7 @@ test('ignores letter case and an invisible character at any index', () => {
       (message, index) => {
         const obfuscatedMessage = `${message.slice(0, index)}\u200b${message.slice(index)}`;
 
-        expect(detectFraudSignal(disguised.toUpperCase())).toBe(
+        expect(detectFraudSignal(obfuscatedMessage.toUpperCase())).toBe(
           detectFraudSignal(message),
         );
       },

@@ -125,11 +125,16 @@ function scoreKnownTokens(
   return scores;
 }
 
+/** Keeps the first letter, so that `weather` does not become `ather`. */
 function correctSpelling(index: ModelIdsByTerm, token: string): string {
   if (token.length < MIN_CORRECTED_LENGTH) {
     return token;
   }
-  return [...index.keys()].find(term => isMisspelling(token, term)) ?? token;
+  return (
+    [...index.keys()].find(
+      term => term[0] === token[0] && isMisspelling(token, term),
+    ) ?? token
+  );
 }
 
 function scoreToken(index: ModelIdsByTerm, token: string): ScoresByModelId {

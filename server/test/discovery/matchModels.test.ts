@@ -86,6 +86,7 @@ test.each([
   '2019',
   'qwerty 350',
   'electric zzqx',
+  'weather today',
   'नमस्ते',
   'की कीमत',
 ])('matches nothing for "%s"', text => {

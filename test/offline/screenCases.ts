@@ -22,7 +22,12 @@ export const cachedScreens: ScreenCase[] = [
   {route: 'Research', path: 'research?segment=usedBikes', content: /Jupiter/},
   {route: 'News', path: 'news', content: /winter fog/},
   {route: 'Article', path: 'a/fog', content: /Save for offline/},
-  {route: 'Search', path: 'search', content: /Nexon/, prepare: typeSearchText},
+  {
+    route: 'Search',
+    path: 'search',
+    content: /2019 Maruti/,
+    prepare: typeSearchText,
+  },
   {route: 'ModelDetail', path: 'm/creta', content: /refined, frugal/},
   {route: 'ModelGallery', path: 'm/creta/photos', content: /1 of 3/},
   {route: 'ModelReviews', path: 'm/creta/reviews', content: /Imran Shaikh/},

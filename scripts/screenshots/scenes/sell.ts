@@ -83,6 +83,11 @@ export const scenes: Scenes = {
       .getByRole('button', {name: context.t('sell.next')})
       .waitFor();
     await context.app.goOffline();
+    await context.page
+      .getByText(context.t('common.offline'), {exact: true})
+      .filter({visible: true})
+      .first()
+      .waitFor();
   },
   'edit-warning': async context => {
     const {page, t} = context;

@@ -22,12 +22,6 @@ export const cachedScreens: ScreenCase[] = [
   {route: 'Research', path: 'research?segment=usedBikes', content: /Jupiter/},
   {route: 'News', path: 'news', content: /winter fog/},
   {route: 'Article', path: 'a/fog', content: /Save for offline/},
-  {
-    route: 'Search',
-    path: 'search',
-    content: /2019 Maruti/,
-    prepare: typeSearchText,
-  },
   {route: 'ModelDetail', path: 'm/creta', content: /refined, frugal/},
   {route: 'ModelGallery', path: 'm/creta/photos', content: /1 of 3/},
   {route: 'ModelReviews', path: 'm/creta/reviews', content: /Imran Shaikh/},
@@ -55,6 +49,12 @@ export const cachedScreens: ScreenCase[] = [
 
 /** Screens that need the server each time they open. */
 export const uncachedScreens: ScreenCase[] = [
+  {
+    route: 'Search',
+    path: 'search',
+    content: /2019 Maruti/,
+    prepare: typeSearchText,
+  },
   {route: 'EditListing', path: 'my-listings/own-live/edit', content: /Verna/},
   {
     route: 'WriteReview',

@@ -1,15 +1,18 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {listingsApi} from '../../api/listingsApi';
 import {MessageState} from '../../components/MessageState';
+import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryContent} from '../../components/QueryContent';
-import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SkeletonRows} from '../../components/SkeletonRows';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import type {ScreenProps} from '../../navigation/routeTypes';
+import {spacing} from '../../theme/metrics';
 import {EditListingForm} from './EditListingForm';
 
 export function EditListingScreen({
@@ -17,6 +20,7 @@ export function EditListingScreen({
   route,
 }: ScreenProps<'EditListing'>) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   // Set once, so that neither a refetch nor an expired session resets the form.
   const [original, setOriginal] = useState<Schemas['ListingDetail']>();
   const query = useCachedQuery(
@@ -43,7 +47,11 @@ export function EditListingScreen({
   return (
     <Screen>
       <ScreenHeader title={t('sell.edit.title')} onBack={navigation.goBack} />
-      <QueryOfflineBanner query={query} />
+      {isOffline && (
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
+      )}
       {original ? (
         <EditListingForm listing={original} />
       ) : (
@@ -60,3 +68,5 @@ export function EditListingScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({banner: {marginBottom: spacing.sm}});

@@ -16,11 +16,15 @@ import {RecordSelect} from '../forms/RecordSelect';
 import {toChoices} from '../forms/toChoices';
 import {Section} from '../layout/Section';
 
+const DEFAULT_VEHICLE_TYPE = 'car';
 const dealerLimits = limits.CreateDealerRequest;
 const cityChoices = toChoices(CITY_LABELS);
 
 export function DealerInputs() {
-  const vehicleType = useWatch({name: 'vehicleType'});
+  const vehicleType = useWatch({
+    name: 'vehicleType',
+    defaultValue: DEFAULT_VEHICLE_TYPE,
+  });
   return (
     <>
       <Section title="Showroom">
@@ -32,7 +36,7 @@ export function DealerInputs() {
           <ChoiceInput
             source="vehicleType"
             labels={VEHICLE_TYPE_LABELS}
-            defaultValue="car"
+            defaultValue={DEFAULT_VEHICLE_TYPE}
           />
           <RecordSelect
             source="brandIds"
@@ -64,6 +68,7 @@ export function DealerInputs() {
         description="The coordinates place the pin on the app’s map.">
         <TextInput
           source="addressText"
+          sx={{mb: 1}}
           label="Address"
           validate={createValidators(dealerLimits.addressText)}
         />

@@ -60,7 +60,6 @@ export function EditPage({noun, children}: EditPageProps) {
                     confirmTitle={`Delete this ${noun}?`}
                     confirmContent="It disappears from the app. This cannot be undone."
                     confirmColor="warning"
-                    successMessage={`The ${noun} is deleted.`}
                   />
                 }>
                 {children}

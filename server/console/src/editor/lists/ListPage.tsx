@@ -48,6 +48,8 @@ export function ListPage({
   return (
     <ListBase
       perPage={25}
+      // The table shows a failure to load.
+      queryOptions={{onError() {}}}
       sort={sort}
       filterDefaultValues={filterDefaultValues}>
       <PageHeader title={title} description={description}>

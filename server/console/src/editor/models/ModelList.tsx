@@ -57,7 +57,7 @@ export function ModelList() {
         source="editorRating"
         label="Rating"
         align="right"
-        render={model => model.editorRating ?? '–'}
+        render={model => model.editorRating?.toFixed(1) ?? '–'}
       />
       <Column
         source="status"

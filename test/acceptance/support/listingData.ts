@@ -7,7 +7,7 @@ import {uploadPhoto} from './uploadPhoto';
 type ListingValues = Partial<Schemas['CreateListingRequest']>;
 
 /** The default model name is random, because all checks share one database. */
-async function createPendingListing(
+export async function createPendingListing(
   sellerClient: AxiosInstance,
   values: ListingValues = {},
 ): Promise<Schemas['ListingDetail']> {

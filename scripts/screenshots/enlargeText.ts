@@ -1,9 +1,9 @@
 /** Runs in the page. Imitates the system's text size, which the preview cannot read. */
 export function enlargeText(textScale: number): void {
   const selector = '[dir="auto"], [dir="auto"] span, input, textarea';
-  const measurements = [
-    ...document.querySelectorAll<HTMLElement>(selector),
-  ].map(element => {
+  const measurements = Array.from(
+    document.querySelectorAll<HTMLElement>(selector),
+  ).map(element => {
     const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
     return {element, fontFamily, fontSize, lineHeight};
   });

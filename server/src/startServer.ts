@@ -20,9 +20,13 @@ export async function startServer(
   address: {host: string; port: number},
 ): Promise<RunningServer> {
   const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
-  await once(server.listen(address), 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new Error(`Cannot listen on ${address.host}:${address.port} (${error.code}). Free that port, or set PORT.`);
-  });
+  await once(server.listen(address), 'listening').catch(
+    (error: NodeJS.ErrnoException) => {
+      throw new Error(
+        `Cannot listen on ${address.host}:${address.port} (${error.code}). Free that port, or set PORT.`,
+      );
+    },
+  );
 
   async function stop(): Promise<void> {
     const closed = once(server.close(), 'close');

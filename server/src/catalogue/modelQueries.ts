@@ -14,9 +14,7 @@ export const modelPriceMin = sql<
   THEN ${models.expectedPriceMin}
   ELSE ${aggregateVariants(sql`min(${variants.exShowroomPrice})`)} END`;
 
-const modelPriceMax = sql<
-  number | null
->`CASE WHEN ${models.status} = 'upcoming'
+const modelPriceMax = sql<number | null>`CASE WHEN ${models.status} = 'upcoming'
   THEN ${models.expectedPriceMax}
   ELSE ${aggregateVariants(sql`max(${variants.exShowroomPrice})`)} END`;
 

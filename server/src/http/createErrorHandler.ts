@@ -18,16 +18,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (details.retryAfterSeconds !== undefined) {
       response.set('Retry-After', String(details.retryAfterSeconds));
     }
-    response
-      .status(status)
-      .type('json')
-      .set('Cache-Control', 'no-store')
-      .json({
-        errorCode,
-        message,
-        fieldErrors: details.fieldErrors,
-        rowErrors: details.rowErrors,
-      });
+    response.status(status).type('json').set('Cache-Control', 'no-store').json({
+      errorCode,
+      message,
+      fieldErrors: details.fieldErrors,
+      rowErrors: details.rowErrors,
+    });
   };
 }
 

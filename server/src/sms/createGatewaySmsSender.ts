@@ -12,7 +12,8 @@ export function createGatewaySmsSender(
       const values = {...sms, coding: getCoding(sms)};
       const url = urlTemplate.replace(
         /\{(phone|text|templateId|coding)\}/g,
-        (_match, name: keyof typeof values) => encodeURIComponent(values[name] ?? ''),
+        (_match, name: keyof typeof values) =>
+          encodeURIComponent(values[name] ?? ''),
       );
       const response = await fetch(url, {
         signal: AbortSignal.timeout(timeoutMs),

@@ -40,7 +40,10 @@ test.each([
     response.end();
   });
 
-  await createGatewaySmsSender(`${url}&coding={coding}`).sendSms({...SMS, text});
+  await createGatewaySmsSender(`${url}&coding={coding}`).sendSms({
+    ...SMS,
+    text,
+  });
 
   expect(path).toContain(`&coding=${coding}`);
 });

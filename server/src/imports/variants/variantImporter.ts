@@ -52,7 +52,12 @@ export const variantImporter: Importer<VariantValues> = {
         continue;
       }
       const stored = storedVariantsByKey.get(key);
-      const variant = buildVariant(model.id, values, readSpecs(row, report), stored);
+      const variant = buildVariant(
+        model.id,
+        values,
+        readSpecs(row, report),
+        stored,
+      );
       const label = `${values.brandName} ${model.name} ${variant.name} (${variant.fuel}, ${variant.transmission})`;
       const hasChanged = report.addChange(
         {rowNumber, recordType: 'variant', label},
@@ -86,7 +91,9 @@ function getVariantKey(
 
 function buildVariant(
   modelId: string,
-  values: VariantValues, specs: GroupedSpec[], stored: Variant | undefined,
+  values: VariantValues,
+  specs: GroupedSpec[],
+  stored: Variant | undefined,
 ): Variant {
   return {
     id: randomUUID(),
@@ -98,8 +105,8 @@ function buildVariant(
     mileageKmpl: null,
     rangeKm: null,
     ...stored,
-...extractKeyFacts(specs),
-specs: mergeSpecs(stored?.specs ?? {}, specs),
+    ...extractKeyFacts(specs),
+    specs: mergeSpecs(stored?.specs ?? {}, specs),
     exShowroomPrice: values.exShowroomPrice,
     engineCc: values.engineCc ?? stored?.engineCc ?? null,
     motorKw: values.motorKw ?? stored?.motorKw ?? null,

@@ -18,7 +18,7 @@ export const common: Translation<typeof english> = {
   rating: '10 में से {{rating}} रेटिंग',
   photoPosition: '{{total}} में से फ़ोटो {{position}}',
   offline: 'ऑफ़लाइन',
-  updated: 'आख़िरी अपडेट: {{time}}',
+  updated: 'आखिरी अपडेट: {{time}}',
   shareFailed: 'शेयर नहीं हो पाया। फिर कोशिश करें।',
   storageFailed:
     'फ़ोन में सेव नहीं हो पाया। कुछ जगह खाली करें, नहीं तो आपके बदलाव मिट सकते हैं।',

@@ -5,8 +5,8 @@ export const emi: Translation<typeof english> = {
   title: 'EMI कैलकुलेटर',
   summary: 'EMI {{emi}} महीना से शुरू',
   summaryTerms: '{{downPayment}} डाउन, {{rate}}% पर {{months}} महीने',
-  price: 'गाड़ी की क़ीमत',
-  onRoadPrice: 'अनुमानित ऑन-रोड क़ीमत',
+  price: 'गाड़ी की कीमत',
+  onRoadPrice: 'अनुमानित ऑन-रोड कीमत',
   monthlyEmi: 'हर महीने की EMI',
   forYears_one: '{{count}} साल के लिए',
   forYears_other: '{{count}} साल के लिए',
@@ -19,7 +19,7 @@ export const emi: Translation<typeof english> = {
   slider: '{{label}} स्लाइडर',
   fields: {
     downPayment: 'डाउन पेमेंट',
-    principal: 'लोन की रक़म',
+    principal: 'लोन की रकम',
     annualRate: 'ब्याज दर',
     months: 'अवधि',
   },
@@ -27,7 +27,7 @@ export const emi: Translation<typeof english> = {
   values: {percent: '{{value}}%', months: '{{value}} महीने'},
   errors: {
     downPayment: 'डाउन पेमेंट {{min}} से {{max}} के बीच रखें',
-    principal: 'लोन की रक़म {{min}} से {{max}} के बीच रखें',
+    principal: 'लोन की रकम {{min}} से {{max}} के बीच रखें',
     annualRate: 'ब्याज दर {{min}}% से {{max}}% के बीच रखें',
     months: 'अवधि {{min}} से {{max}} पूरे महीनों में लिखें',
   },
@@ -36,6 +36,6 @@ export const emi: Translation<typeof english> = {
     year: 'साल',
     principal: 'मूलधन',
     interest: 'ब्याज',
-    balance: 'बाक़ी',
+    balance: 'बाकी',
   },
 };

@@ -4,7 +4,7 @@ import type {Translation} from '../Translation';
 export const feedback: Translation<typeof english> = {
   title: 'फ़ीडबैक भेजें',
   heading: 'हम क्या बेहतर कर सकते हैं?',
-  intro: 'कोई दिक़्क़त बताएँ, नया फ़ीचर सुझाएँ या बताएँ कि कौन-सी गाड़ी नहीं मिली।',
+  intro: 'कोई दिक्कत बताएँ, नया फ़ीचर सुझाएँ या बताएँ कि कौन-सी गाड़ी नहीं मिली।',
   label: 'आपका फ़ीडबैक',
   placeholder: 'हिंदी या अंग्रेज़ी में लिखें',
   versionHint: 'इसके साथ आपके ऐप का वर्ज़न ({{appVersion}}) भी जाएगा।',

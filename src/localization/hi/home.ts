@@ -8,7 +8,7 @@ export const home: Translation<typeof english> = {
   changeCity: 'शहर बदलें, अभी {{city}}',
   searchCity: 'शहर खोजें',
   noCityMatches: 'इस नाम का शहर नहीं मिला। पास का बड़ा शहर खोजें।',
-  searchPlaceholder: 'कार, बाइक और ख़बरें खोजें',
+  searchPlaceholder: 'कार, बाइक और खबरें खोजें',
   inbox: 'इनबॉक्स',
   inboxUnread: 'इनबॉक्स, {{unreadCount}} अपठित',
   errorTitle: 'पहिया लोड नहीं हो पाया',
@@ -24,5 +24,5 @@ export const home: Translation<typeof english> = {
   browse: 'अपनी अगली गाड़ी खोजें',
   byBudget: 'बजट के हिसाब से',
   byBodyType: 'बॉडी टाइप के हिसाब से',
-  latestNews: 'ताज़ा ख़बरें',
+  latestNews: 'ताज़ा खबरें',
 };

@@ -6,13 +6,13 @@ export const listings: Translation<typeof english> = {
   photoCount_other: '{{count}} फ़ोटो',
   sorts: {
     newest: 'सबसे नए',
-    priceAsc: 'सबसे कम क़ीमत',
-    priceDesc: 'सबसे ज़्यादा क़ीमत',
+    priceAsc: 'सबसे कम कीमत',
+    priceDesc: 'सबसे ज़्यादा कीमत',
     kmAsc: 'सबसे कम चली',
   },
   filters: {
     allCities: 'पूरा भारत',
-    price: 'क़ीमत',
+    price: 'कीमत',
     priceMin: 'कम से कम',
     priceMax: 'ज़्यादा से ज़्यादा',
     year: 'साल',
@@ -56,7 +56,7 @@ export const listings: Translation<typeof english> = {
     phoneVerified: 'फ़ोन वेरिफ़ाइड',
     memberSince: '{{month}} से Pahiya पर',
     model: '{{name}} के स्पेसिफ़िकेशन और रिव्यू',
-    safetyTitle: 'सावधानी से ख़रीदें',
+    safetyTitle: 'सावधानी से खरीदें',
     safetyMessage:
       'पैसे देने से पहले गाड़ी और उसकी RC देखें। एडवांस न भेजें, QR कोड स्कैन न करें और OTP न बताएँ।',
     seeSimilar: 'ऐसी और गाड़ियाँ देखें',
@@ -64,26 +64,26 @@ export const listings: Translation<typeof english> = {
     manage: 'मेरे विज्ञापन',
   },
   buyerNotice: {
-    sold: {title: 'बिक गई', message: 'इस गाड़ी को ख़रीदार मिल गया है।'},
+    sold: {title: 'बिक गई', message: 'इस गाड़ी को खरीदार मिल गया है।'},
     expired: {
-      title: 'विज्ञापन की अवधि ख़त्म',
+      title: 'विज्ञापन की अवधि खत्म',
       message: 'विक्रेता ने इसे रिन्यू नहीं किया है।',
     },
   },
   ownerNotice: {
     live: {
       title: 'आपका विज्ञापन लाइव है',
-      message: 'ख़रीदार इसे {{date}} तक देख सकते हैं।',
+      message: 'खरीदार इसे {{date}} तक देख सकते हैं।',
     },
     pending: {
       title: 'जाँच जारी है',
-      message: 'ख़रीदार इसे अभी नहीं देख सकते। जाँच के बाद हम SMS भेजेंगे।',
+      message: 'खरीदार इसे अभी नहीं देख सकते। जाँच के बाद हम SMS भेजेंगे।',
     },
     rejected: {title: 'मंज़ूर नहीं हुआ', message: '{{reason}}'},
     sold: {title: 'बिक गई', message: 'आपने इस गाड़ी को बिका हुआ बताया है।'},
     expired: {
-      title: 'आपके विज्ञापन की अवधि ख़त्म हो गई',
-      message: 'ख़रीदारों तक फिर पहुँचने के लिए ‘मेरे विज्ञापन’ में रिन्यू करें।',
+      title: 'आपके विज्ञापन की अवधि खत्म हो गई',
+      message: 'खरीदारों तक फिर पहुँचने के लिए ‘मेरे विज्ञापन’ में रिन्यू करें।',
     },
   },
 };

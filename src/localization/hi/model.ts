@@ -12,14 +12,14 @@ export const model: Translation<typeof english> = {
     discontinued: 'बंद हो चुकी',
   },
   priceFrom: '{{price}} से',
-  priceUnannounced: 'क़ीमत घोषित नहीं',
+  priceUnannounced: 'कीमत घोषित नहीं',
   priceNote: {
     launched: 'एक्स-शोरूम',
     upcoming: 'अनुमानित',
-    discontinued: 'आख़िरी एक्स-शोरूम',
+    discontinued: 'आखिरी एक्स-शोरूम',
   },
   expectedIn: '{{month}} में संभावित',
-  upcomingNote: 'तारीख़, क़ीमत और स्पेसिफ़िकेशन हमारे अनुमान हैं और लॉन्च पर बदल सकते हैं।',
+  upcomingNote: 'तारीख, कीमत और स्पेसिफ़िकेशन हमारे अनुमान हैं और लॉन्च पर बदल सकते हैं।',
   discontinuedNote: 'यह मॉडल अब नया नहीं बिकता। आप इसे पुरानी गाड़ियों में खोज सकते हैं।',
   rangeOf: '{{value}} किमी रेंज',
   units: {
@@ -63,7 +63,7 @@ export const model: Translation<typeof english> = {
     emi: 'EMI',
     brochure: 'ब्रोशर',
     dealers: 'डीलर',
-    quote: 'ऑन-रोड क़ीमत',
+    quote: 'ऑन-रोड कीमत',
     booking: 'टेस्ट ड्राइव',
   },
 };

@@ -11,11 +11,11 @@ export const more: Translation<typeof english> = {
   dataCredits: 'डेटा के स्रोत',
   version: 'पहिया {{appVersion}}',
   creditsIntroduction:
-    'पहिया खुले डेटा और ओपन-सोर्स काम से बना है। नक़्शे की सीमाएँ अनुमानित हैं, प्रमाणित नहीं।',
+    'पहिया खुले डेटा और ओपन-सोर्स काम से बना है। नक्शे की सीमाएँ अनुमानित हैं, प्रमाणित नहीं।',
   creditSubjects: {
     coasts: 'समुद्र तट और झीलें',
     places: 'शहर और जगहों के नाम',
-    localities: 'इलाक़ों की स्थिति',
+    localities: 'इलाकों की स्थिति',
     roads: 'हाईवे, रेल, नदियाँ और शहरी क्षेत्र',
     borders: 'सीमाएँ',
     font: 'फ़ॉन्ट',

@@ -2,12 +2,12 @@ import type {news as english} from '../en/news';
 import type {Translation} from '../Translation';
 
 export const news: Translation<typeof english> = {
-  tabs: {news: 'ख़बरें', review: 'रिव्यू', launch: 'लॉन्च'},
-  kinds: {news: 'ख़बर', review: 'रिव्यू', launch: 'लॉन्च'},
+  tabs: {news: 'खबरें', review: 'रिव्यू', launch: 'लॉन्च'},
+  kinds: {news: 'खबर', review: 'रिव्यू', launch: 'लॉन्च'},
   byline: '{{time}} · {{minutes}} मिनट में पढ़ें',
   articleTitle: 'लेख',
   relatedModels: 'इस लेख की गाड़ियाँ',
-  browse: 'ख़बरें देखें',
+  browse: 'खबरें देखें',
   share: 'लेख शेयर करें',
   linkFailed: 'यह लिंक नहीं खुल पाया।',
   listErrorTitle: 'लेख लोड नहीं हो पाए',
@@ -20,7 +20,7 @@ export const news: Translation<typeof english> = {
   },
   notFound: {
     title: 'लेख नहीं मिला',
-    message: 'हो सकता है इसे हटा दिया गया हो, या लिंक ग़लत हो।',
+    message: 'हो सकता है इसे हटा दिया गया हो, या लिंक गलत हो।',
   },
   save: {
     add: 'ऑफ़लाइन पढ़ने के लिए सेव करें',

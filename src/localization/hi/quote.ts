@@ -2,13 +2,13 @@ import type {quote as english} from '../en/quote';
 import type {Translation} from '../Translation';
 
 export const quote: Translation<typeof english> = {
-  title: 'ऑन-रोड क़ीमत',
+  title: 'ऑन-रोड कीमत',
   city: 'शहर',
   chooseCity: 'अपना शहर चुनें',
   cityPromptTitle: 'रजिस्ट्रेशन कहाँ कराएँगे?',
   cityPromptMessage:
     'रोड टैक्स और बीमा हर शहर में अलग होते हैं। पूरा हिसाब देखने के लिए अपना शहर चुनें। फ़ोन नंबर की ज़रूरत नहीं।',
-  errorTitle: 'क़ीमत लोड नहीं हो पाई',
+  errorTitle: 'कीमत लोड नहीं हो पाई',
   charges: {
     exShowroom: 'एक्स-शोरूम',
     roadTax: 'रोड टैक्स',
@@ -36,7 +36,7 @@ export const quote: Translation<typeof english> = {
   rangeTitle: '{{city}} के लिए ऑन-रोड रेंज',
   rangeReasons: {
     missingTaxRule:
-      'इस गाड़ी पर {{state}} का रोड टैक्स हमारे पास नहीं है, इसलिए यह दूसरे राज्यों की क़ीमतों की रेंज है। सही रक़म डीलर बता सकता है।',
+      'इस गाड़ी पर {{state}} का रोड टैक्स हमारे पास नहीं है, इसलिए यह दूसरे राज्यों की कीमतों की रेंज है। सही रकम डीलर बता सकता है।',
     missingSpecs:
       'कुछ शुल्क इंजन, मोटर या लंबाई से तय होते हैं, और इस वेरिएंट का वह आँकड़ा अभी हमारे पास नहीं है।',
   },
@@ -44,6 +44,6 @@ export const quote: Translation<typeof english> = {
   approximateNote: '≈ यानी अनुमानित।',
   exclusionsNote:
     'बीमा अक्सर इससे सस्ता मिल जाता है। डीलर हैंडलिंग और एक्सेसरीज़ शामिल नहीं हैं।',
-  loan: 'लोन पर ख़रीद रहे हैं',
+  loan: 'लोन पर खरीद रहे हैं',
   loanDescription: 'RTO का हाइपोथिकेशन शुल्क जुड़ेगा',
 };

@@ -11,8 +11,8 @@ export const research: Translation<typeof english> = {
   sortBy: 'क्रम चुनें',
   sorts: {
     popular: 'लोकप्रिय',
-    priceAsc: 'सबसे कम क़ीमत',
-    priceDesc: 'सबसे ज़्यादा क़ीमत',
+    priceAsc: 'सबसे कम कीमत',
+    priceDesc: 'सबसे ज़्यादा कीमत',
     rating: 'सबसे अच्छी रेटिंग',
     launchDate: 'जल्द लॉन्च',
   },

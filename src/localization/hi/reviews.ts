@@ -22,7 +22,7 @@ export const reviews: Translation<typeof english> = {
   starsLabel: 'आपकी रेटिंग',
   starsRequired: '1 से 5 स्टार चुनें',
   textLabel: 'आपका अनुभव',
-  textPlaceholder: 'असली माइलेज, आराम, सर्विस का ख़र्च, क्या बदलना चाहेंगे…',
+  textPlaceholder: 'असली माइलेज, आराम, सर्विस का खर्च, क्या बदलना चाहेंगे…',
   textHint: 'आपके नाम के साथ दिखेगा, नंबर कभी नहीं।',
   textTooShort: 'कम से कम {{minLength}} अक्षर लिखें',
   post: 'रिव्यू पोस्ट करें',

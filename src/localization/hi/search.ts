@@ -2,12 +2,12 @@ import type {search as english} from '../en/search';
 import type {Translation} from '../Translation';
 
 export const search: Translation<typeof english> = {
-  placeholder: 'कार, बाइक और ख़बरें खोजें',
+  placeholder: 'कार, बाइक और खबरें खोजें',
   recent: 'हाल की खोज',
   clearRecent: 'हटाएँ',
   examples: 'ये खोजकर देखें',
   trending: 'ट्रेंडिंग',
-  groups: {models: 'मॉडल', listings: 'पुरानी गाड़ियाँ', articles: 'ख़बरें'},
+  groups: {models: 'मॉडल', listings: 'पुरानी गाड़ियाँ', articles: 'खबरें'},
   errorTitle: 'खोज नहीं हो पाई',
   noResults: {
     title: 'कुछ नहीं मिला',

@@ -12,7 +12,7 @@ import {
   type ReactNode,
 } from 'react';
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Easing, ReduceMotion, useReducedMotion} from 'react-native-reanimated';
+import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
 import {sizes, spacing} from '../theme/metrics';
@@ -30,8 +30,6 @@ interface SheetModalProps {
 }
 
 const ANIMATION_CONFIG = {duration: 250, easing: Easing.out(Easing.cubic)};
-// With its own handling of reduced motion, the library ignores a window resize.
-const REDUCED_MOTION_CONFIG = {duration: 1};
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 /** Adapts the imperative BottomSheetModal for `Sheet`: presented while mounted. */
@@ -45,7 +43,6 @@ export function SheetModal({
   const onCloseRef = useRef<(() => void) | null>(null);
   const {width: windowWidth} = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const sheetId = useId();
   const pushSheet = useContext(PushSheetContext);
 
@@ -88,10 +85,7 @@ export function SheetModal({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-      animationConfigs={
-        isMotionReduced ? REDUCED_MOTION_CONFIG : ANIMATION_CONFIG
-      }
-      overrideReduceMotion={ReduceMotion.Never}
+      animationConfigs={ANIMATION_CONFIG}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}

@@ -4,6 +4,10 @@ CREATE TYPE "public"."booking_slot" AS ENUM('morning', 'afternoon', 'evening');-
 CREATE TYPE "public"."booking_status" AS ENUM('requested', 'confirmed', 'cancelled', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."body_type" AS ENUM('hatchback', 'sedan', 'suv', 'muv', 'coupe', 'pickup', 'commuter', 'sports', 'street', 'cruiser', 'adventure', 'scooter');--> statement-breakpoint
 CREATE TYPE "public"."model_status" AS ENUM('launched', 'upcoming', 'discontinued');--> statement-breakpoint
+CREATE TYPE "public"."band_measure" AS ENUM('exShowroomPrice', 'engineCc', 'motorKw');--> statement-breakpoint
+CREATE TYPE "public"."charge_type" AS ENUM('roadTax', 'cess', 'stateFee', 'parkingFee', 'registration', 'smartCard', 'numberPlate', 'hypothecation', 'tcs', 'fastag', 'ownDamage', 'thirdParty', 'insuranceGst');--> statement-breakpoint
+CREATE TYPE "public"."rate_base" AS ENUM('exShowroomPrice', 'preGstPrice', 'insuredValue', 'roadTax', 'premium');--> statement-breakpoint
+CREATE TYPE "public"."rule_confidence" AS ENUM('sourced', 'derived', 'secondHand', 'unverified');--> statement-breakpoint
 CREATE TYPE "public"."insurance_zone" AS ENUM('A', 'B');--> statement-breakpoint
 CREATE TYPE "public"."enquiry_side" AS ENUM('buyer', 'seller');--> statement-breakpoint
 CREATE TYPE "public"."fuel" AS ENUM('petrol', 'diesel', 'cng', 'electric', 'hybrid');--> statement-breakpoint
@@ -11,13 +15,16 @@ CREATE TYPE "public"."transmission" AS ENUM('manual', 'automatic');--> statement
 CREATE TYPE "public"."vehicle_type" AS ENUM('car', 'bike');--> statement-breakpoint
 CREATE TYPE "public"."contact_preference" AS ENUM('chatOnly', 'chatAndCall');--> statement-breakpoint
 CREATE TYPE "public"."listing_status" AS ENUM('pending', 'live', 'sold', 'rejected', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."price_label" AS ENUM('unusuallyLow', 'good', 'fair', 'high');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('fraud', 'incorrect', 'offensive', 'spam', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'removed', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('listing', 'review', 'message');--> statement-breakpoint
 CREATE TABLE "otp_codes" (
 	"phone" text PRIMARY KEY NOT NULL,
-	"code_hash" text NOT NULL,
+	"code_hash" text,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"daily_failure_count" integer DEFAULT 0 NOT NULL,
+	"daily_failures_reset_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -25,8 +32,12 @@ CREATE TABLE "otp_codes" (
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"previous_refresh_token_hash" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refreshTokenHash_unique" UNIQUE("refresh_token_hash"),
+	CONSTRAINT "sessions_previousRefreshTokenHash_unique" UNIQUE("previous_refresh_token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -102,6 +113,10 @@ CREATE TABLE "brands" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "catalogue_revision" (
+	"transaction_id" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "colours" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"model_id" uuid NOT NULL,
@@ -165,6 +180,36 @@ CREATE TABLE "variants" (
 	"specs" json DEFAULT '{}'::json NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "variants_price_positive" CHECK ("variants"."ex_showroom_price" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "charge_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"charge_type" charge_type NOT NULL,
+	"state_code" text,
+	"insurance_zone" "insurance_zone",
+	"vehicle_type" "vehicle_type" NOT NULL,
+	"fuels" "fuel"[] NOT NULL,
+	"band_measure" "band_measure" DEFAULT 'exShowroomPrice' NOT NULL,
+	"lower_bound" double precision,
+	"upper_bound" double precision,
+	"rate_percent" double precision DEFAULT 0 NOT NULL,
+	"rate_base" "rate_base" DEFAULT 'exShowroomPrice' NOT NULL,
+	"flat_amount" integer DEFAULT 0 NOT NULL,
+	"min_amount" integer,
+	"max_amount" integer,
+	"effective_from" date,
+	"effective_to" date,
+	"source" text NOT NULL,
+	"confidence" "rule_confidence" NOT NULL,
+	"checked_on" date NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "charge_rules_road_tax_state" CHECK ("charge_rules"."charge_type" <> 'roadTax' OR "charge_rules"."state_code" IS NOT NULL),
+	CONSTRAINT "charge_rules_fuels" CHECK (cardinality("charge_rules"."fuels") > 0),
+	CONSTRAINT "charge_rules_band" CHECK ("charge_rules"."lower_bound" < "charge_rules"."upper_bound"),
+	CONSTRAINT "charge_rules_rate" CHECK ("charge_rules"."rate_percent" BETWEEN 0 AND 100),
+	CONSTRAINT "charge_rules_rate_base" CHECK (("charge_rules"."rate_base" <> 'roadTax' OR "charge_rules"."charge_type" = 'cess') AND ("charge_rules"."rate_base" <> 'premium' OR "charge_rules"."charge_type" = 'insuranceGst')),
+	CONSTRAINT "charge_rules_amounts" CHECK (least("charge_rules"."flat_amount", "charge_rules"."min_amount", "charge_rules"."max_amount") >= 0 AND "charge_rules"."min_amount" <= "charge_rules"."max_amount"),
+	CONSTRAINT "charge_rules_dates" CHECK ("charge_rules"."effective_from" <= "charge_rules"."effective_to")
 );
 --> statement-breakpoint
 CREATE TABLE "cities" (
@@ -262,6 +307,8 @@ CREATE TABLE "listings" (
 	"approved_at" timestamp (3) with time zone,
 	"posted_at" timestamp (3) with time zone,
 	"expires_at" timestamp (3) with time zone,
+	"price_estimate" jsonb,
+	"price_label" "price_label",
 	CONSTRAINT "listings_brand_present" CHECK (num_nonnulls("listings"."brand_id", "listings"."custom_brand_name") = 1),
 	CONSTRAINT "listings_model_present" CHECK (num_nonnulls("listings"."model_id", "listings"."custom_model_name") = 1),
 	CONSTRAINT "listings_live_dated" CHECK ("listings"."status" <> 'live' OR num_nulls("listings"."approved_at", "listings"."posted_at", "listings"."expires_at") = 0)
@@ -302,6 +349,7 @@ CREATE TABLE "uploads" (
 	"uploader_id" uuid,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
+	"perceptual_hash" integer[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -337,6 +385,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "articles_published_at_id_index" ON "articles" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_kind_published_at_id_index" ON "articles" USING btree ("kind","published_at","id");--> statement-breakpoint
 CREATE INDEX "articles_model_ids_index" ON "articles" USING gin ("model_ids");--> statement-breakpoint
+CREATE INDEX "articles_title_search" ON "articles" USING gin (to_tsvector('simple', "title"));--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_index" ON "audit_entries" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "bookings_phone_date_index" ON "bookings" USING btree ("phone","date");--> statement-breakpoint
@@ -354,10 +403,23 @@ CREATE UNIQUE INDEX "enquiries_dealer_id_buyer_id_index" ON "enquiries" USING bt
 CREATE INDEX "enquiries_buyer_id_last_message_at_index" ON "enquiries" USING btree ("buyer_id","last_message_at");--> statement-breakpoint
 CREATE INDEX "messages_enquiry_id_sequence_index" ON "messages" USING btree ("enquiry_id","sequence");--> statement-breakpoint
 CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "listings_live_newest" ON "listings" USING btree ("vehicle_type","posted_at","id","brand_id","model_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_price" ON "listings" USING btree ("vehicle_type","price","id","brand_id","model_id","fuel","transmission","year","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_km" ON "listings" USING btree ("vehicle_type","km_driven","id","brand_id","model_id","fuel","transmission","year","price","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_newest" ON "listings" USING btree ("vehicle_type","city","posted_at","id","brand_id","model_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_price" ON "listings" USING btree ("vehicle_type","city","price","id","brand_id","model_id","fuel","transmission","year","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_city_km" ON "listings" USING btree ("vehicle_type","city","km_driven","id","brand_id","model_id","fuel","transmission","year","price","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_model_newest" ON "listings" USING btree ("model_id","posted_at","id","city","brand_id","fuel","transmission","year","price","km_driven","expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_live_custom_name" ON "listings" USING gin (to_tsvector('simple', coalesce("custom_brand_name", '') || ' ' || "custom_model_name")) WHERE status = 'live' AND custom_model_name IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "listings_live_expiry" ON "listings" USING btree ("expires_at") WHERE status = 'live';--> statement-breakpoint
+CREATE INDEX "listings_comparables" ON "listings" USING btree ("model_id","approved_at","id");--> statement-breakpoint
+CREATE INDEX "listings_status_submitted_at_id_index" ON "listings" USING btree ("status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "listings_submitted_at_id_index" ON "listings" USING btree ("submitted_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_index" ON "listings" USING btree ("seller_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_reporter_id_target_type_target_id_index" ON "reports" USING btree ("reporter_id","target_type","target_id");--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_author_unique" ON "reviews" USING btree ("user_id","model_id");--> statement-breakpoint
 CREATE INDEX "reviews_model_id_created_at_id_index" ON "reviews" USING btree ("model_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "uploads_uploader_id_index" ON "uploads" USING btree ("uploader_id");
+CREATE INDEX "uploads_uploader_id_index" ON "uploads" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "uploads_perceptual_hash_index" ON "uploads" USING gin ("perceptual_hash");

@@ -1,2 +1,0 @@
-CREATE INDEX "articles_title_search" ON "articles" USING gin (to_tsvector('simple', "title"));--> statement-breakpoint
-CREATE INDEX "listings_live_custom_name" ON "listings" USING gin (to_tsvector('simple', coalesce("custom_brand_name", '') || ' ' || "custom_model_name")) WHERE status = 'live' AND custom_model_name IS NOT NULL;

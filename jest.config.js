@@ -30,6 +30,7 @@ const sharedConfig = {
     '<rootDir>/test/support/jest/mockLibraries.ts',
   ],
   setupFilesAfterEnv: [
+    '<rootDir>/test/support/jest/clearPendingTimers.ts',
     '<rootDir>/test/support/jest/setUpNativeLayout.ts',
     '<rootDir>/test/support/jest/setUpTestingLibrary.ts',
     '<rootDir>/test/support/jest/failOnConsoleOutput.ts',
@@ -38,8 +39,6 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
-  // RTK Query's cache expiry timers outlive a test file by a minute.
-  forceExit: true,
   projects: [
     {
       ...sharedConfig,

@@ -4,7 +4,7 @@ import {test} from './support/test';
 test("goes from a misspelt search to a model's photos", async ({app, page}) => {
   await app.openPath('/');
   await page.getByText('Search cars, bikes and news').click();
-  await page.getByRole('textbox').fill('swfit');
+  await page.getByRole('searchbox').fill('swfit');
   await page.getByText('Swift', {exact: true}).first().click();
 
   await page.getByRole('button', {name: /^Photo 1 of/}).click();

@@ -52,7 +52,8 @@ export function ZoomablePager({
                     {pageIndex === index && (
                       <PageImage
                         uri={getMediaUri(url, 'full')}
-                        alt={t('common.photoPosition', {
+                        accessible
+                        aria-label={t('common.photoPosition', {
                           position: pageIndex + 1,
                           total: photos.length,
                         })}

@@ -6,6 +6,8 @@ for (const name of ['setTimeout', 'setInterval'] as const) {
     apply(startTimer, thisArgument, parameters) {
       const timer = Reflect.apply(startTimer, thisArgument, parameters);
       timers.add(timer);
+      // A late response can still start a timer after `afterAll`.
+      timer.unref();
       return timer;
     },
   });

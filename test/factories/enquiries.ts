@@ -9,6 +9,7 @@ export function buildMessage(
     senderSide: 'seller',
     message: 'Come and see it on Saturday.',
     createdAt: new Date().toISOString(),
+    isRemoved: false,
     fraudSignal: null,
     ...values,
   };

@@ -38,6 +38,7 @@ export const marketplaceHandlers: OperationHandlers = {
     sequence: messages.length + 1,
     senderSide: enquiry.side,
     createdAt: new Date().toISOString(),
+    isRemoved: false,
     fraudSignal: null,
   }),
   markEnquiryRead: () => {},

@@ -27,6 +27,9 @@ export const messageSchema = z
     sequence: z.int().describe('Increases within an enquiry'),
     senderSide: enquirySideSchema,
     message: z.string(),
+    isRemoved: z
+      .boolean()
+      .describe('A moderator removed it, and `message` is empty'),
     createdAt: instantSchema,
     fraudSignal: z
       .enum(FRAUD_SIGNALS)

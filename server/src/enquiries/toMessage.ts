@@ -12,6 +12,7 @@ export function toMessage(
     sequence: row.sequence,
     senderSide: row.senderSide,
     message: row.message,
+    isRemoved: row.isRemoved,
     createdAt: row.createdAt.toISOString(),
     fraudSignal:
       row.senderSide === readerSide ? null : detectFraudSignal(row.message),

@@ -77,7 +77,13 @@ async function findMessage(
     .from(messages)
     .innerJoin(enquiries, eq(enquiries.id, messages.enquiryId))
     .leftJoin(listings, eq(listings.id, enquiries.listingId))
-    .where(and(eq(messages.id, id), matchParticipant(reporter)));
+    .where(
+      and(
+        eq(messages.id, id),
+        eq(messages.isRemoved, false),
+        matchParticipant(reporter),
+      ),
+    );
   return (
     row && {
       authorId: row.senderSide === 'buyer' ? row.buyerId : row.sellerId,

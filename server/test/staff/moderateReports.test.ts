@@ -71,14 +71,37 @@ test('removing a review deletes it', async () => {
   expect(body.reviewSummary.reviewCount).toBe(0);
 });
 
-test('removing a message replaces its text', async () => {
+test('removing a message empties and flags it', async () => {
   const {id, messageId, seller} = await createListingEnquiry(server);
   const {client, path} = await createReport('message', messageId, seller);
 
   await client.post(`${path}/remove`).expect(200);
 
   const {body} = await seller.client.get(`/enquiries/${id}/messages`);
-  expect(body.items).toMatchObject([{message: '[Removed by a moderator]'}]);
+  expect(body.items).toMatchObject([{message: '', isRemoved: true}]);
+});
+
+test('the inbox flags a removed last message', async () => {
+  const {messageId, seller} = await createListingEnquiry(server);
+  const {client, path} = await createReport('message', messageId, seller);
+
+  await client.post(`${path}/remove`).expect(200);
+
+  const {body} = await seller.client.get('/enquiries');
+  expect(body.items).toMatchObject([
+    {lastMessage: {message: '', isRemoved: true}},
+  ]);
+});
+
+test('a removed message cannot be reported', async () => {
+  const {messageId, seller} = await createListingEnquiry(server);
+  const {client, path} = await createReport('message', messageId, seller);
+  await client.post(`${path}/remove`).expect(200);
+
+  await seller.client
+    .post('/reports')
+    .send({targetType: 'message', targetId: messageId, reason: 'spam'})
+    .expect(404);
 });
 
 test('dismissing a report keeps the content', async () => {

@@ -4,6 +4,7 @@ import {Link} from 'react-router-dom';
 import {EmptyState} from '../components/EmptyState';
 import {QueryContent} from '../components/QueryContent';
 import {formatDateTime} from '../format';
+import {getMessageText} from './getMessageText';
 import {LoadMoreButton} from './LoadMoreButton';
 import {useEnquiries} from './useEnquiries';
 
@@ -40,7 +41,7 @@ export function EnquiryList({dealerId}: {dealerId: string}) {
                   </Stack>
                   <Typography noWrap sx={{my: 0.5}}>
                     {enquiry.lastMessage?.senderSide === 'seller' && 'You: '}
-                    {enquiry.lastMessage?.message}
+                    {enquiry.lastMessage && getMessageText(enquiry.lastMessage)}
                   </Typography>
                   <Typography variant="caption" color="textSecondary">
                     {formatDateTime(enquiry.lastMessageAt)}

@@ -57,6 +57,8 @@ export const messages = pgTable(
       .references(() => enquiries.id, {onDelete: 'cascade'}),
     senderSide: enquirySide().notNull(),
     message: text().notNull(),
+    /** Set by a moderator, which also empties `message`. */
+    isRemoved: boolean().notNull().default(false),
     createdAt: createdAt(),
   },
   table => [index().on(table.enquiryId, table.sequence)],

@@ -10,8 +10,6 @@ import {createActionRoute} from '../resources/createActionRoute.js';
 import {takeDownListings} from '../takeDownListings.js';
 import {reportResource, type StaffReport} from './reportResource.js';
 
-const REMOVED_MESSAGE_TEXT = '[Removed by a moderator]';
-
 const REJECTION_REASONS: Record<StaffReport['reason'], string> = {
   fraud: 'Removed after a report of fraud.',
   incorrect: 'Removed after a report of incorrect details.',
@@ -88,7 +86,7 @@ async function removeTarget(
       // The row stays, because every enquiry must have a last message.
       await tx
         .update(messages)
-        .set({message: REMOVED_MESSAGE_TEXT})
+        .set({message: '', isRemoved: true})
         .where(eq(messages.id, targetId));
   }
 }

@@ -1,5 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {z} from 'zod';
+import {lockAccount} from '../accounts/lockAccount.js';
 import {DAY_MS} from '../calendar.js';
 import type {AppContext} from '../context.js';
 import {runTransaction} from '../db/database.js';
@@ -68,6 +69,7 @@ function insertListing(
 ): Promise<void> {
   const now = context.clock.now();
   return runTransaction(context.db, async tx => {
+    await lockAccount(tx, listing.sellerId);
     await assertValidContent(tx, listing, now);
     await lockOwnUploads(tx, listing.sellerId, listing.photoUrls);
     await tx

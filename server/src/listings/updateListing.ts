@@ -1,4 +1,5 @@
 import {eq} from 'drizzle-orm';
+import {lockAccount} from '../accounts/lockAccount.js';
 import {DAY_MS} from '../calendar.js';
 import type {AppContext} from '../context.js';
 import {runTransaction, type Transaction} from '../db/database.js';
@@ -38,6 +39,7 @@ export const updateListing = defineRoute({
   async handler({context, user, params, body}) {
     await dailyEditLimit.consume(context, user.id);
     await runTransaction(context.db, async tx => {
+      await lockAccount(tx, user.id);
       const listing = await lockOwnListing(tx, params.id, user.id);
       assertListingStatus(
         listing,

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {DAY_MS} from '../calendar.js';
+import {getViolatedConstraint} from '../db/databaseErrors.js';
 import {reportReason, reports, reportTargetType} from '../db/schema/reports.js';
 import {ApiError} from '../http/ApiError.js';
 import {defineRoute} from '../http/defineRoute.js';
@@ -61,6 +62,11 @@ export const createReport = defineRoute({
       .onConflictDoUpdate({
         target: [reports.reporterId, reports.targetType, reports.targetId],
         set: details,
+      })
+      .catch((error: unknown) => {
+        throw getViolatedConstraint(error)
+          ? new ApiError('NOT_FOUND', 'The target was deleted concurrently')
+          : error;
       });
   },
 });

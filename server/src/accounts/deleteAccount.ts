@@ -8,6 +8,7 @@ import {auditEntries} from '../db/schema/auditEntries.js';
 import {bookings} from '../db/schema/bookings.js';
 import {enqueueJob} from '../jobs/enqueueJob.js';
 import {deleteOrphanedPhotosJob} from '../uploads/deleteOrphanedPhotosJob.js';
+import {retainSuspension} from './retainedSuspensions.js';
 
 /**
  * Erases what is stored about `phone`, whose owner the caller has verified. Guest
@@ -20,7 +21,7 @@ export async function deleteAccount(
   await runTransaction(context.db, async tx => {
     // The lock holds back concurrent writes that reference the user.
     const [user] = await tx
-      .select({id: users.id})
+      .select()
       .from(users)
       .where(eq(users.phone, phone))
       .for('update');
@@ -42,6 +43,7 @@ export async function deleteAccount(
       .where(isOwnBooking);
     await tx.delete(otpCodes).where(eq(otpCodes.phone, phone));
     if (user) {
+      await retainSuspension(context, tx, user);
       // An entry about a user is labelled with the last digits of their number.
       await tx
         .update(auditEntries)

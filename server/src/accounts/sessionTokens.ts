@@ -3,6 +3,7 @@ import {and, eq, gt, or, type SQL} from 'drizzle-orm';
 import {addDays} from '../calendar.js';
 import type {AppContext} from '../context.js';
 import {createKeyedHash} from '../createKeyedHash.js';
+import type {QueryExecutor} from '../db/database.js';
 import {getOnlyRow} from '../db/getOnlyRow.js';
 import {sessions} from '../db/schema/accounts.js';
 import {ApiError} from '../http/ApiError.js';
@@ -15,10 +16,11 @@ const SESSION_LIFETIME_DAYS = 90;
 export async function createSession(
   context: AppContext,
   userId: string,
+  executor: QueryExecutor = context.db,
 ): Promise<Tokens> {
   const now = context.clock.now();
   const refreshToken = randomBytes(32).toString('base64url');
-  const session = await context.db
+  const session = await executor
     .insert(sessions)
     .values({
       userId,

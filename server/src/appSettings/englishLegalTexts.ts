@@ -46,5 +46,6 @@ To count views and to limit abuse we use your IP address and a random id for thi
 Saved stories and brochures, your shortlist and an unfinished listing stay on your phone. Signing out removes your private data from the phone and keeps saved stories.
 # Deleting your data
 Delete your account from More, or on our website. This removes your profile, listings, photos, reviews and enquiries. It cancels your open test drives and erases your name and number from all of them. Feedback that you sent is kept without a link to you.
+If your account is suspended when you delete it, we keep your number in scrambled form for 180 days, only so that the suspension also applies to a new account on that number.
 Photos that you upload but never publish are deleted after a day.`,
 };

@@ -15,6 +15,13 @@ export const users = pgTable('users', {
   createdAt: createdAt(),
 });
 
+/** The suspension of a deleted account, which passes to its number's next account. */
+export const retainedSuspensions = pgTable('retained_suspensions', {
+  phoneHash: text().primaryKey(),
+  suspendedAt: instant().notNull(),
+  expiresAt: instant().notNull(),
+});
+
 /** A phone's latest sign-in code. The row outlives the code to keep the daily count. */
 export const otpCodes = pgTable('otp_codes', {
   phone: text().primaryKey(),

@@ -1,7 +1,8 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
-import {Dropdown} from 'react-native-element-dropdown';
+import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {colors} from '../theme/colors';
 import {radii, sizes, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
@@ -34,6 +35,9 @@ export function SelectField<Value extends OptionValue>({
 }: SelectFieldProps<Value>) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
+  const [isOpen, setIsOpen] = useState(false);
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const frame = useSafeAreaFrame();
   // Dropdown mutates its items, so it receives copies.
   const items = useMemo(
     () => options.concat(fallbackOption ?? []).map(option => ({...option})),
@@ -42,9 +46,19 @@ export function SelectField<Value extends OptionValue>({
   const selectedItem = items.find(item => item.value === value);
   const {label, error} = fieldProps;
 
+  // Dropdown measures its anchor again only on its own layout event, and a window
+  // resize can move the anchor without one. `open` measures it. Unlike the
+  // window's dimensions, the frame changes only after the new layout.
+  useEffect(() => {
+    if (isOpen) {
+      dropdownRef.current?.open();
+    }
+  }, [isOpen, frame.width, frame.height]);
+
   return (
     <FormField {...fieldProps}>
       <Dropdown
+        ref={dropdownRef}
         accessibilityLabel={
           selectedItem ? `${label}, ${selectedItem.label}` : label
         }
@@ -53,6 +67,8 @@ export function SelectField<Value extends OptionValue>({
         valueField="value"
         value={selectedItem}
         onChange={(item: Option<Value>) => onChange(item.value)}
+        onFocus={() => setIsOpen(true)}
+        onBlur={() => setIsOpen(false)}
         placeholder={placeholder ?? t('common.select')}
         disable={isDisabled}
         mode={isSearchable ? 'modal' : 'auto'}

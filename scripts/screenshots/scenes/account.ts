@@ -1,6 +1,7 @@
 import {createRandomPhone} from '../../../dev/automation/createRandomPhone';
 import {TEST_OTP_CODE} from '../../../dev/automation/createSession';
 import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
+import {pressButton} from '../pressButton';
 import type {SceneContext, Scenes} from '../Scene';
 
 export const scenes: Scenes = {
@@ -27,6 +28,20 @@ export const scenes: Scenes = {
   'sign-in-name': context => enterCode(context, TEST_OTP_CODE),
   'more-guest': ({app}) => app.openPath('/more'),
   'more-signed-in': context => openSignedIn(context, '/more'),
+  'more-end': async context => {
+    await openSignedIn(context, '/more');
+    await context.page.getByText(context.t('account.helpline.call')).waitFor();
+    await context.app.scrollDown(2000);
+  },
+  'more-offline': async context => {
+    await openSignedIn(context, '/more');
+    await context.page.getByText(context.t('account.helpline.call')).waitFor();
+    await context.app.goOffline();
+  },
+  language: async ({app, page, t}) => {
+    await app.openPath('/more');
+    await page.getByText(t('more.language')).click();
+  },
   'sign-out-confirm': async context => {
     await openSignedIn(context, '/more');
     await pressButton(context, context.t('account.signOut.action'));
@@ -36,6 +51,16 @@ export const scenes: Scenes = {
     await page.getByText(t('account.helpline.message')).click();
   },
   profile: context => openSignedIn(context, '/profile'),
+  'profile-invalid': async context => {
+    const {page, t} = context;
+    await openSignedIn(context, '/profile');
+    await page.getByLabel(t('account.profile.nameLabel')).fill('');
+    await pressButton(context, t('account.profile.save'));
+  },
+  'profile-offline': async context => {
+    await context.app.goOffline();
+    await openSignedIn(context, '/profile');
+  },
   'profile-discard': async context => {
     const {page, t} = context;
     await openSignedIn(context, '/profile');
@@ -47,10 +72,18 @@ export const scenes: Scenes = {
     await openSignedIn(context, '/profile/delete');
     await pressButton(context, context.t('account.deletion.action'));
   },
+  'deletion-offline': async context => {
+    await context.app.goOffline();
+    await openSignedIn(context, '/profile/delete');
+  },
   disclaimer: ({app}) => app.openPath('/legal/disclaimer'),
   privacy: ({app}) => app.openPath('/legal/privacy'),
   'terms-loading': async ({app}) => {
     await app.stallRequests('/settings');
+    await app.openPath('/legal/terms');
+  },
+  'terms-error': async ({app}) => {
+    await app.failRequests('/settings');
     await app.openPath('/legal/terms');
   },
   'terms-offline': async ({app}) => {
@@ -58,10 +91,6 @@ export const scenes: Scenes = {
     await app.openPath('/legal/terms');
   },
 };
-
-function pressButton({page}: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function openSignedIn({app}: SceneContext, path: string): Promise<void> {
   await app.signIn(testPhoneNumbers.buyer);

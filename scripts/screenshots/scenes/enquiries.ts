@@ -14,12 +14,25 @@ export const scenes: Scenes = {
     await context.page.getByRole('progressbar').waitFor({state: 'hidden'});
   },
   'inbox-guest': ({app}) => app.openPath('/inbox'),
+  'inbox-loading': async context => {
+    await context.app.stallRequests('/enquiries');
+    await openInbox(context, 'buyer');
+  },
   'inbox-empty': async context => {
     await context.app.stubResponse('/enquiries', {items: [], nextCursor: null});
     await openInbox(context, 'buyer');
   },
   'inbox-error': async context => {
     await context.app.failRequests('/enquiries');
+    await openInbox(context, 'buyer');
+  },
+  'inbox-offline': async context => {
+    await openInbox(context, 'buyer');
+    await context.page.getByText(FRAUD_PREVIEW).first().waitFor();
+    await context.app.goOffline();
+  },
+  'inbox-offline-uncached': async context => {
+    await context.app.goOffline();
     await openInbox(context, 'buyer');
   },
   thread: context => openThread(context, /Rohit/),
@@ -30,6 +43,15 @@ export const scenes: Scenes = {
     await openInbox(context, 'buyer');
     await context.page.getByRole('button', {name: /Rohit/}).first().click();
   },
+  'thread-error': async context => {
+    await context.app.failRequests(MESSAGES_PATH);
+    await openInbox(context, 'buyer');
+    await context.page.getByRole('button', {name: /Rohit/}).first().click();
+  },
+  'thread-not-found': async ({app}) => {
+    await app.signIn(testPhoneNumbers.buyer);
+    await app.openPath('/enquiry/unknown');
+  },
   'thread-offline': async context => {
     await openThread(context, /Rohit/);
     await context.app.goOffline();
@@ -38,10 +60,6 @@ export const scenes: Scenes = {
     await openThread(context, /Rohit/);
     await context.page.getByLabel(context.t('enquiries.options')).click();
     await context.app.goOffline();
-  },
-  'inbox-offline': async context => {
-    await context.app.goOffline();
-    await openInbox(context, 'buyer');
   },
   'thread-unsent': async context => {
     const {page, app, t} = context;

@@ -22,6 +22,15 @@ export const scenes: Scenes = {
     await app.stubResponse('/listings', {items: [], nextCursor: null});
     await app.openPath(USED_CARS_PATH);
   },
+  offline: async ({app, page}) => {
+    await app.openPath(USED_CARS_PATH);
+    await page.getByText('₹').first().waitFor();
+    await app.goOffline();
+  },
+  'offline-uncached': async ({app}) => {
+    await app.goOffline();
+    await app.openPath(USED_CARS_PATH);
+  },
   'price-filter': async ({page, app, t}) => {
     await app.openPath(USED_CARS_PATH);
     await page
@@ -31,6 +40,12 @@ export const scenes: Scenes = {
     await page.getByLabel(t('listings.filters.priceMax')).fill('300000');
     await page.getByRole('button', {name: t('research.showResults')}).click();
   },
+  'year-filter': async ({page, app, t}) => {
+    await app.openPath(USED_CARS_PATH);
+    await page
+      .getByRole('button', {name: t('listings.filters.year'), exact: true})
+      .click();
+  },
   'brand-filter': async ({page, app, t}) => {
     await app.openPath(USED_CARS_PATH);
     await page.getByRole('button', {name: t('research.brand')}).click();
@@ -39,6 +54,7 @@ export const scenes: Scenes = {
     const {brandId, modelId} = await fetchListing(context);
     await context.app.openPath(`/used/car/${brandId}/${modelId}`);
   },
+  'of-unknown-model': ({app}) => app.openPath('/used/car/unknown/unknown'),
   detail: createDetailScene(),
   'detail-scrolled': async context => {
     await createDetailScene()(context);
@@ -67,7 +83,14 @@ export const scenes: Scenes = {
     await context.app.stallRequests(DETAIL_PATH_PATTERN);
     await context.app.openPath(`/l/${(await fetchListing(context)).id}`);
   },
+  'detail-error': async context => {
+    await context.app.failRequests(DETAIL_PATH_PATTERN);
+    await context.app.openPath(`/l/${(await fetchListing(context)).id}`);
+  },
   'detail-removed': ({app}) => app.openPath('/l/removed'),
+  gallery: async context =>
+    context.app.openPath(`/l/${(await fetchListing(context)).id}/photos`),
+  'gallery-removed': ({app}) => app.openPath('/l/removed/photos'),
 };
 
 async function fetchListing({app}: SceneContext): Promise<Listing> {

@@ -1,5 +1,6 @@
 import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
 import type {Page, Schemas} from '../../../src/api/apiTypes';
+import {pressButton} from '../pressButton';
 import type {SceneContext, Scenes} from '../Scene';
 
 export const scenes: Scenes = {
@@ -19,6 +20,14 @@ export const scenes: Scenes = {
     await app.failRequests('/brands');
     await app.openPath('/sell');
     await selectOption(context, t('sell.fields.brand'), t('sell.other'));
+  },
+  'details-offline': async ({app}) => {
+    await app.goOffline();
+    await app.openPath('/sell');
+  },
+  'photos-missing': async context => {
+    await openPhotosStep(context);
+    await pressButton(context, context.t('sell.publish'));
   },
   'photos-source': async context => {
     await openPhotosStep(context);
@@ -54,53 +63,7 @@ export const scenes: Scenes = {
     await pressButton(context, context.t('sell.publish'));
     await context.page.getByText(context.t('sell.published.title')).waitFor();
   },
-  'my-listings': openMyListings,
-  'my-listings-scrolled': async context => {
-    await openMyListings(context);
-    await context.app.scrollDown(2000);
-  },
-  'my-listings-signed-out': ({app}) => app.openPath('/my-listings'),
-  'my-listings-empty': async ({app}) => {
-    await app.signIn(testPhoneNumbers.seller);
-    await app.stubResponse('/me/listings', {items: [], nextCursor: null});
-    await app.openPath('/my-listings');
-  },
-  'my-listings-error': async ({app}) => {
-    await app.signIn(testPhoneNumbers.seller);
-    await app.failRequests('/me/listings');
-    await app.openPath('/my-listings');
-  },
-  'my-listings-offline': async context => {
-    await openMyListings(context);
-    await context.app.goOffline();
-  },
-  'mark-sold': context => startListingAction(context, 'markSold'),
-  delete: context => startListingAction(context, 'delete'),
-  edit: context => startListingAction(context, 'resubmit'),
-  'edit-offline': async context => {
-    await startListingAction(context, 'resubmit');
-    await context.page
-      .getByRole('button', {name: context.t('sell.next')})
-      .waitFor();
-    await context.app.goOffline();
-    await context.page
-      .getByText(context.t('common.offline'), {exact: true})
-      .filter({visible: true})
-      .first()
-      .waitFor();
-  },
-  'edit-warning': async context => {
-    const {page, t} = context;
-    await startListingAction(context, 'resubmit');
-    await pressButton(context, t('sell.next'));
-    await page.getByLabel(t('sell.fields.description')).fill('New tyres');
-    await pressButton(context, t('sell.edit.save'));
-  },
 };
-
-function pressButton({page}: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).first().click();
-}
 
 async function selectOption(
   {page}: SceneContext,
@@ -165,18 +128,4 @@ async function downloadSamplePhotos({
       };
     }),
   );
-}
-
-async function openMyListings({app, page, t}: SceneContext): Promise<void> {
-  await app.signIn(testPhoneNumbers.seller);
-  await app.openPath('/my-listings');
-  await page.getByLabel(t('sell.mine.actions.delete')).first().waitFor();
-}
-
-async function startListingAction(
-  context: SceneContext,
-  action: 'markSold' | 'delete' | 'resubmit',
-): Promise<void> {
-  await openMyListings(context);
-  await pressButton(context, context.t(`sell.mine.actions.${action}`));
 }

@@ -49,5 +49,15 @@ export const scenes: Scenes = {
     });
     await app.openPath('/shortlist');
   },
+  offline: async ({app, page}) => {
+    await shortlistVehicles(app, page, '/listings', '/l');
+    await app.goOffline();
+    await app.openPath('/shortlist');
+  },
+  error: async ({app, page}) => {
+    await shortlistVehicles(app, page, '/listings', '/l');
+    await app.failRequests('/listings/statuses');
+    await app.openPath('/shortlist');
+  },
   empty: ({app}) => app.openPath('/shortlist'),
 };

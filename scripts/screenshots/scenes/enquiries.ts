@@ -86,6 +86,14 @@ export const scenes: Scenes = {
     });
     await openThread(context, FRAUD_PREVIEW);
   },
+  'thread-removed-message': async context => {
+    await context.page.route(/\/messages$/, async route => {
+      const json = await (await route.fetch()).json();
+      Object.assign(json.items[0], {isRemoved: true, message: ''});
+      await route.fulfill({json});
+    });
+    await openThread(context, /Rohit/);
+  },
   menu: context => pressInFraudThread(context, context.t('enquiries.options')),
   block: context => pressInFraudThread(context, context.t('enquiries.block')),
   report: context => pressInFraudThread(context, context.t('reports.report')),

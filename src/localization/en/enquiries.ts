@@ -18,6 +18,7 @@ export const enquiries = {
   listingInReview: 'Listing under review',
   ownPreview: 'You: {{message}}',
   blockedPreview: 'Blocked',
+  removedMessage: 'Removed by a moderator',
   unread_one: '{{count}} unread message',
   unread_other: '{{count}} unread messages',
   possibleFraud: 'Possible fraud',

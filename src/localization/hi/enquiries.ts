@@ -21,6 +21,7 @@ export const enquiries: Translation<typeof english> = {
   listingInReview: 'विज्ञापन की जाँच चल रही है',
   ownPreview: 'आप: {{message}}',
   blockedPreview: 'ब्लॉक किया गया',
+  removedMessage: 'मॉडरेटर ने यह मैसेज हटा दिया',
   unread_one: '{{count}} नया मैसेज',
   unread_other: '{{count}} नए मैसेज',
   possibleFraud: 'धोखाधड़ी हो सकती है',

@@ -27,7 +27,9 @@ export function ConversationMenu({
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const setBlock = useEnquiryBlock();
-  const lastReceived = messages.find(({senderSide}) => senderSide !== side);
+  const lastReceived = messages.find(
+    ({senderSide, isRemoved}) => senderSide !== side && !isRemoved,
+  );
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={name}>

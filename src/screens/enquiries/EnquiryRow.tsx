@@ -49,6 +49,9 @@ export function EnquiryRow({
     if (enquiry.isBlockedByCaller) {
       return t('enquiries.blockedPreview');
     }
+    if (lastMessage?.isRemoved) {
+      return t('enquiries.removedMessage');
+    }
     return lastMessage?.senderSide === side
       ? t('enquiries.ownPreview', {message: lastMessage.message})
       : (lastMessage?.message ?? '');

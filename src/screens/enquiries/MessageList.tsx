@@ -8,6 +8,7 @@ import {FraudWarning} from './FraudWarning';
 import {MessageBubble} from './MessageBubble';
 import {NewConversationHint} from './NewConversationHint';
 import {OlderMessagesButton} from './OlderMessagesButton';
+import {RemovedMessage} from './RemovedMessage';
 import {UnsentMessageBubble} from './UnsentMessageBubble';
 import type {Conversation} from './useConversation';
 import type {Outbox} from './useOutbox';
@@ -51,6 +52,9 @@ export function MessageList({
       );
     }
     const isOwn = row.senderSide === side;
+    if (row.isRemoved) {
+      return <RemovedMessage isOwn={isOwn} />;
+    }
     return (
       <>
         <MessageBubble

@@ -137,6 +137,24 @@ test('shows no warning under an ordinary message', async () => {
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
+test('says that a moderator removed a message', async () => {
+  const items = [buildMessage({isRemoved: true, message: ''})];
+
+  await openThread(buildMessagePage({items}));
+
+  expect(screen.getByText('Removed by a moderator')).toBeVisible();
+});
+
+test('offers no report of a removed message', async () => {
+  const items = [buildMessage({isRemoved: true, message: ''})];
+  await openThread(buildMessagePage({items}));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Chat options'}));
+
+  await screen.findByRole('button', {name: 'Block'});
+  expect(screen.queryByText('Report their last message')).not.toBeOnTheScreen();
+});
+
 test('reports a message from its warning', async () => {
   const {api} = await openThread(buildFraudPage());
   api.routes['POST /reports'] = {};

@@ -1,6 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildPage} from '../../factories/catalogue';
-import {buildEnquiry, buildMessagePage} from '../../factories/enquiries';
+import {
+  buildEnquiry,
+  buildMessage,
+  buildMessagePage,
+} from '../../factories/enquiries';
 import {createSignedInDevice} from '../../support/createSignedInDevice';
 import {renderApp} from '../../support/renderApp';
 import {setWindowSize} from '../../support/setWindowSize';
@@ -41,6 +45,14 @@ test('announces the number of unread messages', async () => {
   await openInbox([buildEnquiry({unreadCount: 2})]);
 
   expect(await screen.findByLabelText(/2 unread messages/)).toBeVisible();
+});
+
+test('previews a removed last message as removed', async () => {
+  const lastMessage = buildMessage({isRemoved: true, message: ''});
+
+  await openInbox([buildEnquiry({lastMessage})]);
+
+  expect(await screen.findByText('Removed by a moderator')).toBeVisible();
 });
 
 test("requests one listing's enquiries", async () => {

@@ -35,6 +35,7 @@ export const cachedScreens: ScreenCase[] = [
   {route: 'ListingDetail', path: 'l/used-swift', content: /new tyres/},
   {route: 'ListingGallery', path: 'l/used-swift/photos', content: /1 of 2/},
   {route: 'MyListings', path: 'my-listings', content: /Verna/},
+  {route: 'EditListing', path: 'my-listings/own-live/edit', content: /Verna/},
   {route: 'Inbox', path: 'inbox', content: /on Saturday/},
   {route: 'Enquiry', path: 'enquiry/swift-enquiry', content: /on Saturday/},
   {
@@ -55,7 +56,6 @@ export const uncachedScreens: ScreenCase[] = [
     content: /2019 Maruti/,
     prepare: typeSearchText,
   },
-  {route: 'EditListing', path: 'my-listings/own-live/edit', content: /Verna/},
   {
     route: 'WriteReview',
     path: 'm/creta/write-review',

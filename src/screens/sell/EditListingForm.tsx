@@ -23,9 +23,14 @@ import {useListingForm} from './form/useListingForm';
 
 interface EditListingFormProps {
   listing: Schemas['ListingDetail'];
+  /** Can differ from `listing.status` when the form opened on cached data. */
+  currentStatus: Schemas['ListingStatus'];
 }
 
-export function EditListingForm({listing}: EditListingFormProps) {
+export function EditListingForm({
+  listing,
+  currentStatus,
+}: EditListingFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -63,7 +68,7 @@ export function EditListingForm({listing}: EditListingFormProps) {
     if (!hasChanges) {
       showToast('info', t('sell.edit.unchanged'));
       navigation.goBack();
-    } else if (listing.status === 'pending') {
+    } else if (currentStatus === 'pending') {
       saveChanges();
     } else {
       setIsWarningOpen(true);

@@ -4,13 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {listingsApi} from '../../api/listingsApi';
 import {MessageState} from '../../components/MessageState';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryContent} from '../../components/QueryContent';
+import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SkeletonRows} from '../../components/SkeletonRows';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
-import {useIsOffline} from '../../hooks/useIsOffline';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {spacing} from '../../theme/metrics';
 import {EditListingForm} from './EditListingForm';
@@ -20,13 +19,11 @@ export function EditListingScreen({
   route,
 }: ScreenProps<'EditListing'>) {
   const {t} = useTranslation();
-  const isOffline = useIsOffline();
   // Set once, so that neither a refetch nor an expired session resets the form.
   const [original, setOriginal] = useState<Schemas['ListingDetail']>();
   const query = useCachedQuery(
     listingsApi.endpoints.getListing,
     route.params.listingId,
-    {skip: original !== undefined},
   );
   const {data, isFetching} = query;
   if (!original && !isFetching && data?.isOwner && data.status !== 'sold') {
@@ -47,13 +44,14 @@ export function EditListingScreen({
   return (
     <Screen>
       <ScreenHeader title={t('sell.edit.title')} onBack={navigation.goBack} />
-      {isOffline && (
-        <View style={styles.banner}>
-          <OfflineBanner />
-        </View>
-      )}
+      <View style={styles.banner}>
+        <QueryOfflineBanner query={query} />
+      </View>
       {original ? (
-        <EditListingForm listing={original} />
+        <EditListingForm
+          listing={original}
+          currentStatus={data?.status ?? original.status}
+        />
       ) : (
         <QueryContent
           query={query}
@@ -69,4 +67,4 @@ export function EditListingScreen({
   );
 }
 
-const styles = StyleSheet.create({banner: {marginBottom: spacing.sm}});
+const styles = StyleSheet.create({banner: {marginBottom: spacing.xs}});

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildPage} from '../../factories/catalogue';
 import {buildOwnListing} from '../../factories/listingForm';
 import {buildListingDetail} from '../../factories/listings';
@@ -38,6 +38,23 @@ test('warns before it returns a live listing to moderation', async () => {
 
   expect(await screen.findByText('Send for review again?')).toBeVisible();
   expect(api.getRequests(UPDATE_ROUTE)).toHaveLength(0);
+});
+
+test('warns if the listing went live while the form was offline', async () => {
+  const api = await startSellApi(createRoutes({status: 'pending'}));
+  const device = createSignedInDevice();
+  await renderApp({api, device, path: 'my-listings/swift-listing/edit'});
+  await typeText('Price', '4,60,000');
+  act(() => device.networkStatus.setConnected(false));
+  Object.assign(api.routes, createRoutes({status: 'live'}));
+  act(() => device.networkStatus.setConnected(true));
+  await waitFor(() =>
+    expect(api.getRequests('GET /listings/swift-listing')).toHaveLength(2),
+  );
+
+  await saveForm();
+
+  expect(await screen.findByText('Send for review again?')).toBeVisible();
 });
 
 test('saves a confirmed change and returns to My Listings', async () => {

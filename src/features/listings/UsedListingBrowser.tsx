@@ -37,10 +37,13 @@ export function UsedListingBrowser({
   const isTwoPane = useIsTwoPane();
   const filterState = useListingFilters(vehicleType, initialFilters);
   const {filters} = filterState;
-  const emptyState = useEmptyListingsState(filterState);
   const listings = useCachedList(listingsApi.endpoints.listListings, filters, {
     pollingIntervalMs: POLLING_INTERVAL_MS,
   });
+  // A link can carry a malformed id, which no retry would mend.
+  const {brandId, modelId} = listings.error?.fieldErrors ?? {};
+  const hasInvalidId = Boolean(brandId ?? modelId);
+  const emptyState = useEmptyListingsState(filterState, hasInvalidId);
   const trackViewableItems = useVisibleListingUpdates(filters, listings);
   const openListingRoute = useCallback(
     (listingId: string) => navigation.navigate('ListingDetail', {listingId}),
@@ -69,7 +72,7 @@ export function UsedListingBrowser({
             key={JSON.stringify([filters, restartCount])}
             style={styles.list}>
             <PagedList
-              list={listings}
+              list={hasInvalidId ? {...listings, data: []} : listings}
               renderItem={({item}) => (
                 <ListingCard
                   listing={item}

@@ -5,16 +5,30 @@ import {useCityName} from '../../hooks/useCityName';
 import type {ListingFilterState} from './filters/useListingFilters';
 
 /** Offers the next step that could give results: other cities, fewer filters, or selling. */
-export function useEmptyListingsState({
-  filters: {vehicleType, city},
-  isFiltered,
-  clearFilters,
-  changeCity,
-}: ListingFilterState): MessageStateProps {
+export function useEmptyListingsState(
+  {
+    filters: {vehicleType, city},
+    isFiltered,
+    clearFilters,
+    changeCity,
+  }: ListingFilterState,
+  hasInvalidId: boolean,
+): MessageStateProps {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const getCityName = useCityName();
 
+  if (hasInvalidId) {
+    return {
+      icon: 'link-off',
+      title: t('listings.invalidLink.title'),
+      message: t('listings.invalidLink.message'),
+      action: {
+        label: t(`listings.invalidLink.action.${vehicleType}`),
+        onPress: clearFilters,
+      },
+    };
+  }
   if (city) {
     return {
       icon: 'travel-explore',

@@ -35,6 +35,11 @@ export const listings = {
     message: 'Be the first to list one. It takes two steps.',
     sell: 'Sell your vehicle',
   },
+  invalidLink: {
+    title: "This link doesn't work",
+    message: "We couldn't find the brand or model that it points to.",
+    action: {car: 'See all used cars', bike: 'See all used bikes'},
+  },
   detail: {
     title: 'Listing',
     errorTitle: "Couldn't load this listing",

@@ -37,6 +37,11 @@ export const listings: Translation<typeof english> = {
     message: 'पहला विज्ञापन आप डालें। बस दो स्टेप लगते हैं।',
     sell: 'अपनी गाड़ी बेचें',
   },
+  invalidLink: {
+    title: 'यह लिंक काम नहीं कर रहा',
+    message: 'इस लिंक का ब्रांड या मॉडल हमें नहीं मिला।',
+    action: {car: 'सभी पुरानी कारें देखें', bike: 'सभी पुरानी बाइक देखें'},
+  },
   detail: {
     title: 'विज्ञापन',
     errorTitle: 'विज्ञापन लोड नहीं हो पाया',

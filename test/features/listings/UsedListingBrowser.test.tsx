@@ -6,7 +6,7 @@ import {
 } from '../../factories/listings';
 import {closeApp, renderApp} from '../../support/renderApp';
 import {setWindowSize} from '../../support/setWindowSize';
-import {startFakeApi} from '../../support/startFakeApi';
+import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
 const path = 'research?segment=usedCars';
 const swift = buildListingSummary();
@@ -129,6 +129,21 @@ test('an empty city offers all of India', async () => {
   await chooseOption('All India', /^Pune/);
 
   await userEvent.press(await screen.findByText('Search all of India'));
+
+  expect(await screen.findByText('2019 Maruti Swift')).toBeOnTheScreen();
+});
+
+test('a link with a malformed model id offers all used cars', async () => {
+  const refusal = createErrorResponse(422, 'VALIDATION_FAILED', {
+    modelId: {errorCode: 'INVALID'},
+  });
+  const api = await startFakeApi({
+    'GET /listings': ({query}) =>
+      query.modelId ? refusal : buildPage([swift]),
+  });
+  await renderApp({api, path: 'used/car/maruti/malformed'});
+
+  await userEvent.press(await screen.findByText('See all used cars'));
 
   expect(await screen.findByText('2019 Maruti Swift')).toBeOnTheScreen();
 });

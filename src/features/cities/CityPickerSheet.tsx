@@ -34,7 +34,12 @@ function OpenCityPickerSheet({
   const {t} = useTranslation();
   const language = useLanguage();
   const [searchText, setSearchText] = useState('');
-  const cities = searchCities(searchText).slice(0, MAX_ROW_COUNT);
+  const matches = searchCities(searchText);
+  // The current city leads, so that keeping it takes one tap.
+  const cities = [
+    ...matches.filter(city => city.id === cityId),
+    ...matches.filter(city => city.id !== cityId),
+  ].slice(0, MAX_ROW_COUNT);
 
   return (
     <Sheet
@@ -49,7 +54,7 @@ function OpenCityPickerSheet({
         />
       }>
       {message ? <AppText color="textSecondary">{message}</AppText> : null}
-      <View>
+      <View role="radiogroup">
         {cities.map(city => (
           <OptionRow
             key={city.id}

@@ -24,6 +24,7 @@ export const dealers = {
   nearestCityMessage: 'The nearest match is in {{city}}.',
   showCity: 'Show {{city}}',
   showAllBrands: 'Show all brands',
+  unknownBrand: 'We couldn’t find that brand, so these are all dealers.',
   clusterTitle: 'Dealers at this spot',
   verified: 'Verified',
   distance: '{{distance}} away',

@@ -26,6 +26,7 @@ export const dealers: Translation<typeof english> = {
   nearestCityMessage: 'सबसे नज़दीकी डीलर {{city}} में है।',
   showCity: '{{city}} देखें',
   showAllBrands: 'सभी ब्रांड देखें',
+  unknownBrand: 'वह ब्रांड नहीं मिला, इसलिए सभी डीलर दिखा रहे हैं।',
   clusterTitle: 'इस जगह के डीलर',
   verified: 'वेरिफ़ाइड',
   distance: '{{distance}} दूर',

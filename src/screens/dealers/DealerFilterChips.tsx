@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {catalogueApi} from '../../api/catalogueApi';
@@ -7,6 +7,7 @@ import {ChipRow} from '../../components/ChipRow';
 import {OptionRow} from '../../components/OptionRow';
 import {QueryContent} from '../../components/QueryContent';
 import {Sheet} from '../../components/Sheet';
+import {showToast} from '../../components/showToast';
 import {Skeleton} from '../../components/Skeleton';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import type {DealerSelection} from './useDealerList';
@@ -32,6 +33,20 @@ export function DealerFilterChips({
     },
   );
   const selectedBrand = brands.data?.find(brand => brand.id === brandId);
+
+  // A link can name any brand. Only a fresh response proves that it is unknown.
+  const isBrandUnknown =
+    brandId !== undefined &&
+    !selectedBrand &&
+    brands.data !== undefined &&
+    !brands.isFetching &&
+    !brands.error;
+  useEffect(() => {
+    if (isBrandUnknown) {
+      onChange({vehicleType});
+      showToast('info', t('dealers.unknownBrand'));
+    }
+  }, [isBrandUnknown, onChange, vehicleType, t]);
 
   return (
     <ChipRow>

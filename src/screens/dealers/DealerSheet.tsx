@@ -15,6 +15,7 @@ import type {MapPin} from '../../domain/map/clusterPins';
 import {useAndroidBackButton} from '../../hooks/useAndroidBackButton';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import {useContainerWidth} from '../../hooks/useContainerWidth';
+import {useIsTwoPane} from '../../hooks/useIsTwoPane';
 import {sizes, spacing} from '../../theme/metrics';
 import {DealerActions} from './DealerActions';
 import {DealerFacts} from './DealerFacts';
@@ -43,6 +44,7 @@ export function DealerSheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
+  const isTwoPane = useIsTwoPane();
   const {width, onLayout} = useContainerWidth();
   const listedDealer = dealers.data?.find(dealer => dealer.id === pin.id);
   const query = useCachedQuery(dealersApi.endpoints.getDealer, pin.id, {
@@ -51,7 +53,10 @@ export function DealerSheet({
 
   return (
     <View onLayout={onLayout} style={styles.container}>
-      {isScreenFocused && <BackButtonListener onPress={onClose} />}
+      {/* On a tablet the sheet is the detail pane, so Back leaves the screen. */}
+      {isScreenFocused && !isTwoPane && (
+        <BackButtonListener onPress={onClose} />
+      )}
       <BottomSheet
         accessible={false}
         accessibilityRole="none"

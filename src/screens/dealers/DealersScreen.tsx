@@ -6,7 +6,6 @@ import {PhotoScrim} from '../../components/PhotoScrim';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {TwoPane} from '../../components/TwoPane';
-import type {MapPin} from '../../domain/map/clusterPins';
 import {CityPickerSheet} from '../../features/cities/CityPickerSheet';
 import {useIsTwoPane} from '../../hooks/useIsTwoPane';
 import type {ScreenProps} from '../../navigation/routeTypes';
@@ -20,6 +19,10 @@ import {DealerToolbar} from './DealerToolbar';
 import {useDealerList, type DealerSelection} from './useDealerList';
 import {useEmptyState} from './useEmptyState';
 import {useSearchArea} from './useSearchArea';
+import {useSelectedPin} from './useSelectedPin';
+
+/** Lets the map frame its dealers above a sheet that has not been measured yet. */
+const ESTIMATED_SHEET_HEIGHT = 330;
 
 export function DealersScreen({route: {params}}: ScreenProps<'Dealers'>) {
   const {t} = useTranslation();
@@ -40,16 +43,8 @@ export function DealersScreen({route: {params}}: ScreenProps<'Dealers'>) {
   );
   const [isListShown, setIsListShown] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [sheetHeight, setSheetHeight] = useState(0);
-
-  // Another area or filter may not include the selected dealer, so it closes the sheet.
-  const [pressed, setPressed] = useState<{pin: MapPin; listKey: string}>();
-  if (pressed && pressed.listKey !== dealers.key) {
-    setPressed(undefined);
-  }
-  const selectedPin = pressed?.pin;
-  const selectPin = (pin: MapPin): void =>
-    setPressed({pin, listKey: dealers.key});
+  const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  const {selectedPin, selectPin} = useSelectedPin(dealers);
 
   const header = (
     <View
@@ -99,7 +94,7 @@ export function DealersScreen({route: {params}}: ScreenProps<'Dealers'>) {
         selection.brandId === params?.brandId ? params?.modelId : undefined
       }
       onHeightChange={setSheetHeight}
-      onClose={() => setPressed(undefined)}
+      onClose={() => selectPin(undefined)}
     />
   );
 

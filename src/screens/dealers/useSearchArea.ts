@@ -22,8 +22,8 @@ export interface SearchArea {
 }
 
 /**
- * Asks for the location on mount. Without a fix it uses the remembered city,
- * and opens the city picker if there is none.
+ * Asks for the location on mount. A denial opens the city picker over the remembered
+ * city. Any other failure can come seconds later, so it does so only without one.
  */
 export function useSearchArea(): SearchArea {
   const {locationProvider} = useServices().device;
@@ -36,7 +36,7 @@ export function useSearchArea(): SearchArea {
   // A slow result must not override a city that was chosen in the meantime.
   const selectionCount = useRef(0);
 
-  async function requestLocation(opensPickerOnFailure: boolean): Promise<void> {
+  async function requestLocation(hasFallbackCity: boolean): Promise<void> {
     const initialSelectionCount = selectionCount.current;
     setIsLocating(true);
     const result = await locationProvider.requestLocation();
@@ -46,14 +46,19 @@ export function useSearchArea(): SearchArea {
     if (result.status === 'located' && isWithinCoverage(result.coordinates)) {
       setUserLocation({...result.coordinates});
       setIsNearby(!isSuperseded);
-    } else if (opensPickerOnFailure && !isSuperseded) {
+    } else if (
+      !isSuperseded &&
+      (result.status === 'denied' || !hasFallbackCity)
+    ) {
       setCityPicker({
         locationProblem: result.status === 'located' ? 'abroad' : result.status,
       });
     }
   }
 
-  const requestInitialLocation = useEffectEvent(() => requestLocation(!cityId));
+  const requestInitialLocation = useEffectEvent(() =>
+    requestLocation(Boolean(cityId)),
+  );
   useEffect(() => {
     requestInitialLocation();
   }, []);
@@ -65,7 +70,7 @@ export function useSearchArea(): SearchArea {
     cityPicker,
     locateUser: () => {
       if (!isLocating) {
-        requestLocation(true);
+        requestLocation(false);
       }
     },
     selectCity: selectedCityId => {

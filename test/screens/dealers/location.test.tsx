@@ -55,17 +55,38 @@ test.each([
   expect(screen.getByRole('radio', {name: /^Pune/})).toBeOnTheScreen();
 });
 
-test('uses the remembered city instead of asking again', async () => {
-  const api = await startDealersApi();
-  const device = createDeviceWithLocation({status: 'denied'});
-  await openDealers(api, {device});
-  await chooseOption(/^Pune/);
-  await closeApp();
+describe('with a remembered city', () => {
+  async function reopenInJaipur(locationResult) {
+    const api = await startDealersApi();
+    const device = createDeviceWithLocation(locationResult);
+    await openDealers(api, {device});
+    await chooseOption(/^Jaipur/);
+    await closeApp();
+    await openDealers(api, {device});
+  }
 
-  await openDealers(api, {device});
+  test('a denial opens the picker with that city first', async () => {
+    await reopenInJaipur({status: 'denied'});
 
-  expect(await findPin('Gulmohar Motors')).toBeOnTheScreen();
-  expect(screen.queryByText(/Location is off/)).not.toBeOnTheScreen();
+    await screen.findByText(/Location is off/);
+    const [firstCity] = screen.getAllByRole('radio', {name: /Jaipur|Mumbai/});
+    expect(firstCity).toBeChecked();
+  });
+
+  test('closing the picker leaves the dealers of that city', async () => {
+    await reopenInJaipur({status: 'denied'});
+
+    await pressButton('Close');
+
+    expect(await findPin('Gulmohar Motors')).toBeOnTheScreen();
+  });
+
+  test('a failed fix shows that city without asking', async () => {
+    await reopenInJaipur({status: 'unavailable'});
+
+    expect(await findPin('Gulmohar Motors')).toBeOnTheScreen();
+    expect(screen.queryByText(/find your location/)).not.toBeOnTheScreen();
+  });
 });
 
 test('the list asks for a city when the picker was dismissed', async () => {

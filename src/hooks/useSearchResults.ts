@@ -1,9 +1,9 @@
 import type {Schemas} from '../api/apiTypes';
 import {discoveryApi} from '../api/discoveryApi';
+import {useAppSelector} from '../store/storeHooks';
 import {POLLING_INTERVAL_MS, type QueryState} from './QueryState';
 import {useCachedQuery} from './useCachedQuery';
 import {useDebouncedValue} from './useDebouncedValue';
-import {useAppSelector} from '../store/storeHooks';
 
 const MIN_SEARCH_LENGTH = 2;
 
@@ -12,11 +12,17 @@ interface SearchResultsState extends QueryState<Schemas['SearchResults']> {
   searchText: string | undefined;
 }
 
-/** Searches once typing pauses. */
+/**
+ * Searches once typing pauses. Only a recent search is persisted, so that
+ * half-typed words do not evict other screens' responses.
+ */
 export function useSearchResults(typedText: string): SearchResultsState {
   const cityId = useAppSelector(state => state.preferences.cityId);
   const trimmedText = typedText.trim();
   const debouncedText = useDebouncedValue(trimmedText);
+  const isRecent = useAppSelector(state =>
+    state.preferences.recentSearches.includes(debouncedText),
+  );
 
   const isActive =
     trimmedText.length >= MIN_SEARCH_LENGTH &&
@@ -26,7 +32,7 @@ export function useSearchResults(typedText: string): SearchResultsState {
     {q: debouncedText, city: cityId ?? undefined},
     {
       skip: !isActive,
-      isPersisted: false,
+      isPersisted: isRecent,
       pollingIntervalMs: POLLING_INTERVAL_MS,
     },
   );

@@ -12,6 +12,7 @@ import {SkeletonRows} from '../../components/SkeletonRows';
 import {TwoPane} from '../../components/TwoPane';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import {usePaneSelection} from '../../hooks/usePaneSelection';
+import {useSearchResults} from '../../hooks/useSearchResults';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {searchRecorded} from '../../store/preferencesSlice';
 import {useAppDispatch} from '../../store/storeHooks';
@@ -21,7 +22,6 @@ import {RecentSearches} from './RecentSearches';
 import {ResultDetail} from './ResultDetail';
 import {ResultGroups} from './ResultGroups';
 import {listResultKeys} from './resultKeys';
-import {useSearchResults} from '../../hooks/useSearchResults';
 
 /** The server's limit. */
 const MAX_SEARCH_LENGTH = 100;

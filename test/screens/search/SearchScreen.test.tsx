@@ -8,7 +8,8 @@ import {
   buildListingDetail,
   buildListingSummary,
 } from '../../factories/listings';
-import {renderApp} from '../../support/renderApp';
+import {createFakeDevice} from '../../fakes/createFakeDevice';
+import {closeApp, renderApp} from '../../support/renderApp';
 import {setWindowSize} from '../../support/setWindowSize';
 import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
@@ -18,7 +19,10 @@ const results = {
   articles: [buildArticleSummary()],
 };
 
-async function openSearch(searchResponse: unknown = results) {
+async function openSearch(
+  searchResponse: unknown = results,
+  device = createFakeDevice(),
+) {
   const api = await startFakeApi({
     'GET /home': {
       featuredArticles: [],
@@ -30,7 +34,7 @@ async function openSearch(searchResponse: unknown = results) {
     'GET /articles/fog': buildArticleDetail(),
     'GET /listings/swift-listing': buildListingDetail(),
   });
-  await renderApp({api, path: 'search'});
+  await renderApp({api, device, path: 'search'});
   return api;
 }
 
@@ -100,6 +104,22 @@ test('repeats a submitted search from the recent searches', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'maruti'}));
 
   expect(await screen.findByText('Swift')).toBeOnTheScreen();
+});
+
+test('shows the results of a recent search while offline', async () => {
+  const device = createFakeDevice();
+  const api = await openSearch(results, device);
+  enterText('maruti');
+  await screen.findByText('Swift');
+  fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+  await closeApp();
+  api.setReachable(false);
+  await renderApp({api, device, path: 'search'});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'maruti'}));
+
+  expect(await screen.findByText('Swift')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
 });
 
 test('leads from "No results" to feedback that quotes the search', async () => {

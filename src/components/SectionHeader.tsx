@@ -5,7 +5,7 @@ import {TextLink} from './TextLink';
 
 interface SectionHeaderProps {
   title: string;
-  action?: {label: string; onPress: () => void};
+  action?: {label: string; onPress: () => void; isDisabled?: boolean};
   style?: StyleProp<ViewStyle>;
 }
 

@@ -96,7 +96,22 @@ export const networkActions: ActionCase[] = [
   {
     ...findCase('MyReviews'),
     action: 'Delete',
-    explanation: /to delete this review/,
+    explanation: /to edit or delete this review/,
+  },
+  {
+    ...findCase('MyReviews'),
+    action: 'Edit',
+    explanation: /to edit or delete this review/,
+  },
+  {
+    ...findCase('ModelReviews'),
+    action: 'Write a review',
+    explanation: /to write a review/,
+  },
+  {
+    ...findCase('ModelDetail'),
+    action: /^Write a review/,
+    explanation: /to write a review/,
   },
   {
     ...findCase('ListingDetail'),

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/apiTypes';
 import {reviewsApi} from '../../api/reviewsApi';
 import {Button} from '../../components/Button';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {SectionHeader} from '../../components/SectionHeader';
 import {useCachedList} from '../../hooks/useCachedList';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import {ReviewCard} from './ReviewCard';
 import {ReviewSummaryCard} from './ReviewSummaryCard';
 import {useWriteReview} from './useWriteReview';
@@ -23,6 +25,7 @@ export function ModelReviewsSection({
 }: ModelReviewsSectionProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const writeReview = useWriteReview(modelId);
   const {reviewCount} = reviewSummary;
   const reviews = useCachedList(
@@ -36,8 +39,13 @@ export function ModelReviewsSection({
     <>
       <SectionHeader
         title={t('reviews.title')}
-        action={{label: t('reviews.write'), onPress: writeReview}}
+        action={{
+          label: t('reviews.write'),
+          onPress: writeReview,
+          isDisabled: isOffline,
+        }}
       />
+      <OfflineNotice message={t('reviews.writeOffline')} />
       <ReviewSummaryCard summary={reviewSummary} />
       {previews.map(review => (
         <ReviewCard key={review.id} review={review} />

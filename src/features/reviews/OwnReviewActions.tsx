@@ -34,6 +34,7 @@ export function OwnReviewActions({review}: OwnReviewActionsProps) {
     <>
       <TextLink
         label={t('reviews.edit')}
+        isDisabled={isOffline}
         onPress={() =>
           navigation.navigate('WriteReview', {modelId: review.modelId})
         }

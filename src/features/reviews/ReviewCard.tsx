@@ -60,7 +60,7 @@ export function ReviewCard({review, heading}: ReviewCardProps) {
           />
         )}
       </View>
-      {review.isOwn && <OfflineNotice message={t('reviews.deleteOffline')} />}
+      {review.isOwn && <OfflineNotice message={t('reviews.changeOffline')} />}
       <ReportSheet
         target={
           isReporting ? {targetType: 'review', targetId: review.id} : undefined

@@ -4,6 +4,7 @@ import {catalogueApi} from '../../api/catalogueApi';
 import {reviewsApi} from '../../api/reviewsApi';
 import {BottomActionBar} from '../../components/BottomActionBar';
 import {Button} from '../../components/Button';
+import {OfflineNotice} from '../../components/OfflineNotice';
 import {PagedList} from '../../components/PagedList';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {ReadingColumn} from '../../components/ReadingColumn';
@@ -15,6 +16,7 @@ import {ReviewSummaryCard} from '../../features/reviews/ReviewSummaryCard';
 import {useWriteReview} from '../../features/reviews/useWriteReview';
 import {useCachedList} from '../../hooks/useCachedList';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {spacing} from '../../theme/metrics';
 
@@ -24,6 +26,7 @@ export function ModelReviewsScreen({
 }: ScreenProps<'ModelReviews'>) {
   const {t} = useTranslation();
   const {modelId} = route.params;
+  const isOffline = useIsOffline();
   const writeReview = useWriteReview(modelId);
   const reviews = useCachedList(reviewsApi.endpoints.listModelReviews, modelId);
   const {data: model} = useCachedQuery(
@@ -64,7 +67,14 @@ export function ModelReviewsScreen({
       </ReadingColumn>
       {model && model.status !== 'upcoming' && (
         <BottomActionBar>
-          <Button label={t('reviews.write')} onPress={writeReview} />
+          <View>
+            <OfflineNotice message={t('reviews.writeOffline')} />
+            <Button
+              label={t('reviews.write')}
+              isDisabled={isOffline}
+              onPress={writeReview}
+            />
+          </View>
         </BottomActionBar>
       )}
     </Screen>

@@ -92,7 +92,6 @@ export function ModelContent({model, query, onBack}: ModelContentProps) {
             model={model}
             variant={variant}
             isWide={isWide}
-            width={width}
             topInset={topInset}
             banner={onBack && <QueryOfflineBanner query={query} />}
             primaryActions={isWide && primaryActions}

@@ -11,7 +11,7 @@ import {ModelSkeleton} from './ModelSkeleton';
 
 interface ModelDetailProps {
   modelId: string;
-  /** Omit it in a detail pane. With it, the photos extend under the status bar. */
+  /** Omit it in a detail pane. With it, this component pads for the status bar. */
   onBack?: () => void;
 }
 

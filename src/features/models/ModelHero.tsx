@@ -5,16 +5,18 @@ import type {Schemas} from '../../api/apiTypes';
 import {PhotoCarousel} from '../../components/PhotoCarousel';
 import {PhotoScrim} from '../../components/PhotoScrim';
 import {useMediaUri} from '../../hooks/useMediaUri';
-import {PHOTO_ASPECT_RATIO, radii, spacing} from '../../theme/metrics';
+import {radii, spacing} from '../../theme/metrics';
 import {ColourSwatches} from './ColourSwatches';
 import {ModelShortcuts} from './ModelShortcuts';
 import {ModelTitle} from './ModelTitle';
+
+/** Lowers the photo, so that the floating buttons end above the vehicle's roof. */
+const PHOTO_OFFSET = spacing.sm;
 
 interface ModelHeroProps {
   model: Schemas['ModelDetail'];
   variant: Schemas['Variant'] | undefined;
   isWide: boolean;
-  width: number;
   topInset: number;
   banner: ReactNode;
   primaryActions: ReactNode;
@@ -26,7 +28,6 @@ export function ModelHero({
   model,
   variant,
   isWide,
-  width,
   topInset,
   banner,
   primaryActions,
@@ -67,11 +68,6 @@ export function ModelHero({
           photoIndex: index,
         })
       }
-      aspectRatio={
-        isWide
-          ? PHOTO_ASPECT_RATIO
-          : width / (width / PHOTO_ASPECT_RATIO + topInset / 2)
-      }
       style={isWide && styles.roundedCarousel}
     />
   );
@@ -102,10 +98,10 @@ export function ModelHero({
     );
   }
   return (
-    <View>
+    <View style={{paddingTop: topInset + PHOTO_OFFSET}}>
       <View>
         {carousel}
-        {topInset > 0 && <PhotoScrim edge="top" height={1.5 * topInset} />}
+        <PhotoScrim edge="top" height={spacing.lg} color="background" />
       </View>
       {banner}
       <View style={styles.summary}>

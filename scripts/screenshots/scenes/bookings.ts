@@ -1,10 +1,9 @@
 import type {AppDriver} from '../../../dev/automation/createAppDriver';
 import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
-import type {Scenes} from '../Scene';
-
-type SceneTools = Parameters<Scenes[string]>[0];
+import type {SceneContext, Scenes} from '../Scene';
 
 const FORM_PATH = '/book-test-drive';
+const RECORD_PATH = /^\/(models|dealers)\/./;
 const LOOKUP_PATH = '/bookings/lookup';
 
 async function fetchChoices(
@@ -28,10 +27,14 @@ async function fetchChoices(
   };
 }
 
-async function fillForm({app, page, t}: SceneTools): Promise<void> {
+async function openPrefilledForm(app: AppDriver): Promise<void> {
   const choices = new URLSearchParams(await fetchChoices(app));
-  const randomDigits = String(Math.random()).slice(2, 10);
   await app.openPath(`${FORM_PATH}?${choices}`);
+}
+
+async function fillForm({app, page, t}: SceneContext): Promise<void> {
+  const randomDigits = String(Math.random()).slice(2, 10);
+  await openPrefilledForm(app);
   await page.getByRole('button', {name: t('bookings.date')}).click();
   await page
     .getByRole('button', {name: t('common.select'), exact: true})
@@ -41,27 +44,27 @@ async function fillForm({app, page, t}: SceneTools): Promise<void> {
   await page.getByLabel(t('bookings.form.phone')).fill(`98${randomDigits}`);
 }
 
-function submitForm({page, t}: SceneTools): Promise<void> {
+function submitForm({page, t}: SceneContext): Promise<void> {
   return page.getByRole('button', {name: t('bookings.form.submit')}).click();
 }
 
-async function openDealerPicker(tools: SceneTools): Promise<void> {
-  const {app, page, t} = tools;
+async function openDealerPicker(context: SceneContext): Promise<void> {
+  const {app, page, t} = context;
   const {modelId} = await fetchChoices(app);
   await app.openPath(`${FORM_PATH}?modelId=${modelId}`);
   await page.getByRole('button', {name: t('bookings.form.dealer')}).click();
-  await chooseCity(tools, 'Mumbai');
+  await chooseCity(context, 'Mumbai');
 }
 
 async function chooseCity(
-  {page, t}: SceneTools,
+  {page, t}: SceneContext,
   cityName: string,
 ): Promise<void> {
   await page.getByPlaceholder(t('home.searchCity')).fill(cityName);
   await page.getByRole('dialog').getByRole('radio').first().click();
 }
 
-async function openMyBookings({app}: SceneTools): Promise<void> {
+async function openMyBookings({app}: SceneContext): Promise<void> {
   await app.signIn(testPhoneNumbers.buyer);
   await app.openPath('/my-bookings');
 }
@@ -69,13 +72,21 @@ async function openMyBookings({app}: SceneTools): Promise<void> {
 export const scenes: Scenes = {
   'form-empty': ({app}) => app.openPath(FORM_PATH),
   'form-filled': fillForm,
-  'form-invalid': async tools => {
-    await tools.app.openPath(FORM_PATH);
-    await submitForm(tools);
+  'form-invalid': async context => {
+    await context.app.openPath(FORM_PATH);
+    await submitForm(context);
   },
-  'form-offline': async tools => {
-    await fillForm(tools);
-    await tools.app.goOffline();
+  'form-loading': async ({app}) => {
+    await app.stallRequests(RECORD_PATH);
+    await openPrefilledForm(app);
+  },
+  'form-error': async ({app}) => {
+    await app.failRequests(RECORD_PATH);
+    await openPrefilledForm(app);
+  },
+  'form-offline': async context => {
+    await fillForm(context);
+    await context.app.goOffline();
   },
   'model-picker': async ({app, page, t}) => {
     await app.openPath(FORM_PATH);
@@ -84,41 +95,54 @@ export const scenes: Scenes = {
       .click();
   },
   'dealer-picker': openDealerPicker,
-  'nearest-city': async tools => {
-    await openDealerPicker(tools);
-    await tools.page
+  'dealer-picker-error': async context => {
+    await context.app.failRequests('/dealers');
+    await openDealerPicker(context);
+  },
+  'nearest-city': async context => {
+    await openDealerPicker(context);
+    await context.page
       .getByRole('dialog')
       .getByRole('button', {name: '·'})
       .click();
-    await chooseCity(tools, 'Kolhapur');
+    await chooseCity(context, 'Kolhapur');
   },
-  'limit-reached': async tools => {
-    await tools.page.route(/\/bookings$/, route =>
+  'limit-reached': async context => {
+    await context.page.route(/\/bookings$/, route =>
       route.fulfill({status: 409, json: {errorCode: 'BOOKING_LIMIT_REACHED'}}),
     );
-    await fillForm(tools);
-    await submitForm(tools);
+    await fillForm(context);
+    await submitForm(context);
   },
-  confirmation: async tools => {
-    await fillForm(tools);
-    await submitForm(tools);
+  confirmation: async context => {
+    await fillForm(context);
+    await submitForm(context);
   },
   list: openMyBookings,
-  'list-cancel': async tools => {
-    const {page, t} = tools;
-    await openMyBookings(tools);
+  'list-cancel': async context => {
+    const {page, t} = context;
+    await openMyBookings(context);
     await page
       .getByRole('button', {name: t('common.cancel')})
       .first()
       .click();
   },
-  'list-empty': ({app}) => app.openPath('/my-bookings'),
-  'list-loading': async tools => {
-    await tools.app.stallRequests(LOOKUP_PATH);
-    await openMyBookings(tools);
+  'list-offline': async context => {
+    const {app, page, t} = context;
+    await openMyBookings(context);
+    await page
+      .getByRole('button', {name: t('common.cancel')})
+      .first()
+      .waitFor();
+    await app.goOffline();
   },
-  'list-error': async tools => {
-    await tools.app.failRequests(LOOKUP_PATH);
-    await openMyBookings(tools);
+  'list-empty': ({app}) => app.openPath('/my-bookings'),
+  'list-loading': async context => {
+    await context.app.stallRequests(LOOKUP_PATH);
+    await openMyBookings(context);
+  },
+  'list-error': async context => {
+    await context.app.failRequests(LOOKUP_PATH);
+    await openMyBookings(context);
   },
 };

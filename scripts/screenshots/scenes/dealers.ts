@@ -38,6 +38,24 @@ export const scenes: Scenes = {
     await context.app.failRequests(/^\/dealers/);
     await openNearby(context);
   },
+  'list-empty': async context => {
+    await openCity(context, 'Nashik');
+    await showList(context);
+  },
+  'list-loading': async context => {
+    await context.app.stallRequests(/^\/dealers/);
+    await openNearby(context);
+    await showList(context);
+  },
+  'list-error': async context => {
+    await context.app.failRequests(/^\/dealers/);
+    await openNearby(context);
+    await showList(context);
+  },
+  'offline-uncached': async context => {
+    await context.app.goOffline();
+    await openNearby(context);
+  },
   offline: async context => {
     await openNearestDealer(context);
     await context.app.goOffline();

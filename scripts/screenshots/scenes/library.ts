@@ -48,6 +48,10 @@ export const scenes: Scenes = {
     await app.stallRequests(BROCHURE_PATH);
     await openBrochure(app);
   },
+  'brochure-offline': async ({app}) => {
+    await app.goOffline();
+    await openBrochure(app);
+  },
   'brochure-failed': async ({app}) => {
     await app.failRequests(BROCHURE_PATH);
     await openBrochure(app);

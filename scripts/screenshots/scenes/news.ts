@@ -27,6 +27,10 @@ export const scenes: Scenes = {
     await page.getByText(t('news.save.saved')).waitFor();
     await app.goOffline();
   },
+  'offline-uncached': async ({app}) => {
+    await app.goOffline();
+    await app.openPath('/news');
+  },
   loading: async ({app}) => {
     await app.stallRequests('/articles');
     await app.openPath('/news');
@@ -47,6 +51,11 @@ export const scenes: Scenes = {
   'article-models': async ({app, page}) => {
     await openFirstReview(app);
     await scrollArticleTo(page, '.model');
+  },
+  'article-offline': async ({app, page}) => {
+    await openFirstReview(app);
+    await page.frameLocator('iframe').locator('h1').waitFor();
+    await app.goOffline();
   },
   'article-loading': async ({app}) => {
     await app.stallRequests(ARTICLE_PATH);

@@ -1,6 +1,4 @@
-import type {Scenes} from '../Scene';
-
-type SceneContext = Parameters<Scenes[string]>[0];
+import type {SceneContext, Scenes} from '../Scene';
 
 const QUOTE_PATH = /\/quote$/;
 
@@ -89,12 +87,27 @@ export const scenes: Scenes = {
     await compareCars(context, []);
     await openPicker(context);
   },
+  'compare-picker-empty': async context => {
+    await compareCars(context, []);
+    await openPicker(context);
+    await context.page.getByRole('searchbox').fill('qzxw');
+  },
+  'compare-picker-error': async context => {
+    await context.app.failRequests('/models');
+    await compareCars(context, []);
+    await pressButton(context, context.t('compare.addCar'));
+  },
   'compare-one': context => compareCars(context, ['Creta']),
   'compare-two': context => compareCars(context, ['Creta', 'Swift']),
   compare: context => compareCars(context, ['Creta', 'Nexon', 'Brezza']),
   'compare-scrolled': async context => {
     await compareCars(context, ['Creta', 'Nexon', 'Brezza']);
     await context.app.scrollDown(450);
+  },
+  'compare-offline': async context => {
+    await compareCars(context, ['Creta', 'Swift']);
+    await context.page.getByRole('switch').waitFor();
+    await context.app.goOffline();
   },
   'compare-loading': async context => {
     await context.app.stallRequests('/variants');

@@ -45,6 +45,10 @@ export const scenes: Scenes = {
     await page.getByText('Creta').first().waitFor();
     await app.goOffline();
   },
+  'offline-uncached': async ({app}) => {
+    await app.goOffline();
+    await app.openPath('/research');
+  },
   model: ({app}) => openFirstModel(app, 'vehicleType=car'),
   'model-variants': async ({app, page, t}) => {
     await openFirstModel(app, 'vehicleType=car');
@@ -76,4 +80,25 @@ export const scenes: Scenes = {
   'model-not-found': ({app}) => app.openPath('/m/unknown'),
   gallery: ({app}) =>
     openFirstModel(app, 'vehicleType=car', '/photos?photoIndex=5'),
+  'gallery-loading': async ({app}) => {
+    await app.stallRequests(MODEL_PATH);
+    await openFirstModel(app, '', '/photos');
+  },
+  'gallery-empty': async ({app}) => {
+    await app.stubResponse(MODEL_PATH, {
+      brandName: 'Hyundai',
+      name: 'Creta',
+      photos: [],
+    });
+    await openFirstModel(app, '', '/photos');
+  },
+  'gallery-error': async ({app}) => {
+    await app.failRequests(MODEL_PATH);
+    await openFirstModel(app, '', '/photos');
+  },
+  'gallery-offline': async ({app, page}) => {
+    await openFirstModel(app, '', '/photos');
+    await page.waitForLoadState('networkidle');
+    await app.goOffline();
+  },
 };

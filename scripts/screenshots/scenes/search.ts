@@ -28,6 +28,11 @@ export const scenes: Scenes = {
   results: context => searchFor(context, 'swfit'),
   'results-articles': context => searchFor(context, 'winter'),
   offline: async context => {
+    await searchFor(context, 'swift');
+    await context.page.getByText(context.t('search.groups.listings')).waitFor();
+    await context.app.goOffline();
+  },
+  'offline-uncached': async context => {
     await context.app.goOffline();
     await searchFor(context, 'swift');
   },

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useDeepLinkListener} from '../hooks/useDeepLinkListener';
 import {usePendingAction} from '../hooks/usePendingAction';
 import {colors} from '../theme/colors';
 import {spacing} from '../theme/metrics';
@@ -35,10 +36,12 @@ export function ConfirmDialog({
   const {isPending, runAction} = usePendingAction(onConfirm);
 
   function handleRequestClose(): void {
-    if (!isPending) {
+    if (isOpen && !isPending) {
       onCancel();
     }
   }
+
+  useDeepLinkListener(handleRequestClose);
 
   return (
     <Modal

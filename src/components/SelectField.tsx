@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {useDeepLinkListener} from '../hooks/useDeepLinkListener';
 import {colors} from '../theme/colors';
 import {radii, sizes, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
@@ -54,6 +55,8 @@ export function SelectField<Value extends OptionValue>({
       dropdownRef.current?.open();
     }
   }, [isOpen, frame.width, frame.height]);
+
+  useDeepLinkListener(() => dropdownRef.current?.close());
 
   return (
     <FormField {...fieldProps}>

@@ -11,7 +11,7 @@ import {SheetModal} from './SheetModal';
 
 interface SheetProps {
   isOpen: boolean;
-  /** Called by the close button, the backdrop, the back button and a swipe. */
+  /** Called by the close button, the backdrop, the back button, a swipe and a deep link. */
   onClose: () => void;
   title: string;
   children: ReactNode;

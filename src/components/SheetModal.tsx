@@ -15,6 +15,7 @@ import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Easing} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAndroidBackButton} from '../hooks/useAndroidBackButton';
+import {useDeepLinkListener} from '../hooks/useDeepLinkListener';
 import {sizes, spacing} from '../theme/metrics';
 import {ModalLayer} from './ModalLayer';
 import {SheetBackground} from './SheetBackground';
@@ -68,6 +69,7 @@ export function SheetModal({
   useEffect(() => pushSheet?.(sheetId), [pushSheet, sheetId]);
 
   useAndroidBackButton(onClose);
+  useDeepLinkListener(onClose);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (

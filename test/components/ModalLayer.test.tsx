@@ -1,30 +1,25 @@
-import {render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
+import {screen} from '@testing-library/react-native';
 import {Platform, Text} from 'react-native';
 import {ModalLayer} from '../../src/components/ModalLayer';
 import {Sheet} from '../../src/components/Sheet';
 import {SheetStackProvider} from '../../src/components/SheetStackProvider';
-import {createI18n} from '../../src/localization/createI18n';
-
-const i18n = createI18n('en');
+import {renderComponent} from './renderComponent';
 
 beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 afterEach(() => jest.restoreAllMocks());
 
 function Page({sheetTitles}: {sheetTitles: string[]}) {
   return (
-    <I18nextProvider i18n={i18n}>
-      <SheetStackProvider>
-        <ModalLayer>
-          <Text>Page</Text>
-        </ModalLayer>
-        {sheetTitles.map(title => (
-          <Sheet key={title} isOpen title={title} onClose={() => {}}>
-            {null}
-          </Sheet>
-        ))}
-      </SheetStackProvider>
-    </I18nextProvider>
+    <SheetStackProvider>
+      <ModalLayer>
+        <Text>Page</Text>
+      </ModalLayer>
+      {sheetTitles.map(title => (
+        <Sheet key={title} isOpen title={title} onClose={() => {}}>
+          {null}
+        </Sheet>
+      ))}
+    </SheetStackProvider>
   );
 }
 
@@ -33,13 +28,13 @@ function listAccessibleTexts() {
 }
 
 test('TalkBack reaches only the topmost sheet', () => {
-  render(<Page sheetTitles={['Quote', 'City']} />);
+  renderComponent(<Page sheetTitles={['Quote', 'City']} />);
 
   expect(listAccessibleTexts()).toEqual(['City']);
 });
 
 test('TalkBack reaches the page again once the last sheet closes', () => {
-  render(<Page sheetTitles={['Quote']} />);
+  renderComponent(<Page sheetTitles={['Quote']} />);
 
   screen.rerender(<Page sheetTitles={[]} />);
 

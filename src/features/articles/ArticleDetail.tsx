@@ -58,7 +58,9 @@ export function ArticleDetail({articleId, onBack}: ArticleDetailProps) {
               navigation.navigate('Tabs', {screen: 'News'}, {pop: true}),
           },
         }}>
-        {({source, title}) => <ArticleWebView source={source} title={title} />}
+        {({source, title}) =>
+          source && <ArticleWebView source={source} title={title} />
+        }
       </QueryContent>
     </>
   );

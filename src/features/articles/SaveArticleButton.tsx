@@ -7,6 +7,7 @@ import {Spinner} from '../../components/Spinner';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useIsRestored} from '../../hooks/useIsRestored';
 import {useMediaUri} from '../../hooks/useMediaUri';
+import {useServices} from '../../hooks/useServices';
 import {selectLibraryEntry} from '../../store/librarySlice';
 import {useAppDispatch, useAppSelector} from '../../store/storeHooks';
 import {type ColorName} from '../../theme/colors';
@@ -15,6 +16,7 @@ import {deleteLibraryEntries} from '../library/deleteLibraryEntries';
 import type {LibraryContent} from '../library/saveLibraryItem';
 import {useLibrarySaver} from '../library/useLibrarySaver';
 import {createArticleContent} from './createArticleContent';
+import {readFontFaceRules} from './readFontFaceRules';
 
 interface SaveArticleButtonProps {
   articleId: string;
@@ -31,6 +33,7 @@ export function SaveArticleButton({
 }: SaveArticleButtonProps) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {bundledAssets} = useServices().device;
   const getMediaUri = useMediaUri();
   const isOffline = useIsOffline();
   const isRestored = useIsRestored('library');
@@ -41,7 +44,8 @@ export function SaveArticleButton({
     const article = await dispatch(
       articlesApi.endpoints.getArticle.initiate(articleId, {subscribe: false}),
     ).unwrap();
-    return createArticleContent(article, t, getMediaUri);
+    const fontFaceRules = await readFontFaceRules(bundledAssets);
+    return createArticleContent(article, t, fontFaceRules, getMediaUri);
   }
 
   async function toggleSaved(): Promise<void> {

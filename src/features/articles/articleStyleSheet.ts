@@ -1,10 +1,8 @@
-import fontFaceRules from '../../assets/generated/articleFonts.json';
 import {colors} from '../../theme/colors';
 import {radii, spacing} from '../../theme/metrics';
 
 /** `-apple-system-body` is 17px by default and follows the iOS text size setting. */
 export const ARTICLE_STYLE_SHEET = `
-${fontFaceRules.join('\n')}
 html { font-size: 17px; font: -apple-system-body; -webkit-text-size-adjust: 100%; color-scheme: dark; background: ${colors.background}; }
 body { max-width: 720px; margin: 0 auto; padding: ${spacing.sm}px ${spacing.gutter}px ${2 * spacing.gutter}px; font: 0.92rem/1.7 Poppins, sans-serif; color: ${colors.textPrimary}; overflow-wrap: break-word; }
 h1, h2, h3, h4, strong, b, th { font-weight: 600; }

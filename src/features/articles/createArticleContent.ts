@@ -9,6 +9,7 @@ import {renderArticlePage} from './renderArticlePage';
 export function createArticleContent(
   article: Schemas['ArticleDetail'],
   t: TFunction,
+  fontFaceRules: string,
   getMediaUri: ReturnType<typeof useMediaUri>,
 ): LibraryContent {
   const {id, title, shareUrl, updatedAt, heroUrl} = article;
@@ -21,7 +22,11 @@ export function createArticleContent(
     files: [
       {
         path: ENTRY_FILE_NAMES.page,
-        text: renderArticlePage(article, t, getCoverPath),
+        text: renderArticlePage(article, {
+          t,
+          fontFaceRules,
+          getThumbnailSource: getCoverPath,
+        }),
       },
       {path: ENTRY_FILE_NAMES.thumbnail, url: getMediaUri(heroUrl, 'card')},
       ...[...imageUrls].map(url => ({

@@ -5,14 +5,17 @@ import {ARTICLE_STYLE_SHEET} from './articleStyleSheet';
 
 export const MODEL_LINK_PREFIX = 'pahiya://m/';
 
-/**
- * Returns a complete HTML document whose image sources are all relative.
- * `getThumbnailSource` maps a media URL to the source of its card-size copy.
- */
+interface ArticlePageOptions {
+  t: TFunction;
+  fontFaceRules: string;
+  /** Maps a media URL to the source of its card-size copy. */
+  getThumbnailSource: (mediaUrl: string) => string;
+}
+
+/** Returns a complete HTML document whose image sources are all relative. */
 export function renderArticlePage(
   article: Schemas['ArticleDetail'],
-  t: TFunction,
-  getThumbnailSource: (mediaUrl: string) => string,
+  {t, fontFaceRules, getThumbnailSource}: ArticlePageOptions,
 ): string {
   const {title, heroUrl, bodyHtml, relatedModels} = article;
   // The date is absolute, because a saved page is read later.
@@ -29,7 +32,7 @@ export function renderArticlePage(
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
-<style>${ARTICLE_STYLE_SHEET}</style>
+<style>${fontFaceRules}${ARTICLE_STYLE_SHEET}</style>
 </head>
 <body>
 <img class="hero" src="${escapeHtml(heroUrl.slice(1))}" alt="">

@@ -11,11 +11,13 @@ import {selectLibraryEntry} from '../../store/librarySlice';
 import {useAppSelector} from '../../store/storeHooks';
 import {getEntryFilePath} from '../library/libraryPaths';
 import {renderArticlePage} from './renderArticlePage';
+import {useFontFaceRules} from './useFontFaceRules';
 
 interface ArticlePage {
   title: string;
   shareUrl: string;
-  source: WebViewSource;
+  /** Undefined until the fonts are read, so that the page loads only once. */
+  source: WebViewSource | undefined;
 }
 
 /** Prefers the saved copy, unless the server has a corrected version. */
@@ -26,6 +28,7 @@ export function useArticlePage(articleId: string): QueryState<ArticlePage> {
   const isOffline = useIsOffline();
   const query = useCachedQuery(articlesApi.endpoints.getArticle, articleId);
   const entry = useAppSelector(state => selectLibraryEntry(state, articleId));
+  const fontFaceRules = useFontFaceRules();
   const [openedAt] = useState(Date.now);
   const article = query.data;
 
@@ -34,12 +37,19 @@ export function useArticlePage(articleId: string): QueryState<ArticlePage> {
       article && {
         title: article.title,
         shareUrl: article.shareUrl,
-        source: {
-          html: renderArticlePage(article, t, url => getMediaUri(url, 'card')),
-          baseUrl: `${apiBaseUrl}/`,
-        },
+        source:
+          fontFaceRules === undefined
+            ? undefined
+            : {
+                html: renderArticlePage(article, {
+                  t,
+                  fontFaceRules,
+                  getThumbnailSource: url => getMediaUri(url, 'card'),
+                }),
+                baseUrl: `${apiBaseUrl}/`,
+              },
       },
-    [article, t, getMediaUri, apiBaseUrl],
+    [article, t, fontFaceRules, getMediaUri, apiBaseUrl],
   );
 
   const isOutdated =

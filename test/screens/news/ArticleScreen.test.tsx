@@ -28,6 +28,23 @@ test('shows the body and the reading time with JavaScript off', async () => {
   expect(webView).not.toHaveProp('isJavaScriptEnabled');
 });
 
+test('embeds a Devanagari font in the page', async () => {
+  const {webView} = await openArticle();
+
+  expect(webView.props.source.html).toMatch(
+    /unicode-range: U\+0900-097F[^}]+url\(data:font\/woff2;base64,\w+/,
+  );
+});
+
+test('shows the body in the system font when the fonts cannot be read', async () => {
+  const device = createFakeDevice();
+  device.bundledAssets.readBase64 = () => Promise.reject(new Error('EIO'));
+
+  const {webView} = await openArticle({}, device);
+
+  expect(webView.props.source.html).toContain('<p>Use low beams.</p>');
+});
+
 test('keeps markup in a title or a model name as text', async () => {
   const {webView} = await openArticle({
     title: '<marquee>Fog',

@@ -1,4 +1,5 @@
 import {and, inArray} from 'drizzle-orm';
+import {z} from 'zod';
 import {
   createSortKeyExpression,
   selectBookings,
@@ -26,9 +27,11 @@ export const listDealerBookings = defineRoute({
     status: bookingStatusSchema.optional(),
     dealerId: idSchema.optional(),
   }),
-  response: createStaffPageSchema(dealerBookingSchema).meta({
-    id: 'DealerBookingPage',
-  }),
+  response: createStaffPageSchema(dealerBookingSchema)
+    .extend({totalCount: z.int()})
+    .meta({
+      id: 'DealerBookingPage',
+    }),
   async handler({context, user, query}) {
     const now = context.clock.now();
     const ownDealers = await loadOwnDealers(context.db, user);

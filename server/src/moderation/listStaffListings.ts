@@ -4,6 +4,7 @@ import {defineRoute} from '../http/defineRoute.js';
 import {idSchema} from '../http/fieldSchemas.js';
 import {listingStatusSchema} from '../listings/listingSchemas.js';
 import {
+  countMatches,
   createStaffPageSchema,
   staffPageQuerySchema,
 } from '../staff/staffPagination.js';
@@ -26,14 +27,21 @@ export const listStaffListings = defineRoute({
       status && eq(listings.status, status),
       sellerId ? eq(listings.sellerId, sellerId) : undefined,
     );
-    return {
-      items: await loadStaffListingSummaries(context, {
+    // The order makes the count read an index, not the table.
+    const matches = context.db
+      .select({id: listings.id})
+      .from(listings)
+      .where(condition)
+      .orderBy(listings.submittedAt);
+    const [items, totalCount] = await Promise.all([
+      loadStaffListingSummaries(context, {
         condition,
         limit,
         offset,
         isOldestFirst: status === 'pending',
       }),
-      totalCount: await context.db.$count(listings, condition),
-    };
+      countMatches(context.db, matches),
+    ]);
+    return {items, totalCount};
   },
 });

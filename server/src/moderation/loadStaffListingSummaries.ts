@@ -1,4 +1,4 @@
-import {asc, desc, eq, type SQL} from 'drizzle-orm';
+import {asc, desc, eq, inArray, type SQL} from 'drizzle-orm';
 import type {AppContext} from '../context.js';
 import {users} from '../db/schema/accounts.js';
 import {listings} from '../db/schema/listings.js';
@@ -19,7 +19,17 @@ export async function loadStaffListingSummaries(
   {db, clock}: AppContext,
   {condition, limit, offset = 0, isOldestFirst = false}: SummaryOptions,
 ): Promise<StaffListingSummary[]> {
-  const orderBy = isOldestFirst ? asc : desc;
+  const order = [listings.submittedAt, listings.id].map(
+    isOldestFirst ? asc : desc,
+  );
+  // The rows that `offset` skips are read from an index only.
+  const pageIds = db
+    .select({id: listings.id})
+    .from(listings)
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit)
+    .offset(offset);
   const rows = await db
     .select({
       ...listingSummaryFields,
@@ -31,10 +41,8 @@ export async function loadStaffListingSummaries(
     })
     .from(listings)
     .innerJoin(users, eq(users.id, listings.sellerId))
-    .where(condition)
-    .orderBy(orderBy(listings.submittedAt), orderBy(listings.id))
-    .limit(limit)
-    .offset(offset);
+    .where(inArray(listings.id, pageIds))
+    .orderBy(...order);
   return rows.map(row => ({
     ...toListingSummary(row, clock.now()),
     version: row.version,

@@ -1,3 +1,4 @@
+import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createBrand, createModel} from '../factories/catalogue.js';
 import {createEditor} from '../factories/users.js';
@@ -21,6 +22,19 @@ test('a page follows sort, order and offset, and counts every match', async () =
   );
 
   expect(page).toEqual({names: ['Skoda', 'Kia'], count: 4});
+});
+
+test.each([
+  {rowCount: 10_000, totalCount: 10_000},
+  {rowCount: 10_001, totalCount: null},
+])('$rowCount matches have totalCount $totalCount', async testCase => {
+  await server.db.execute(sql`
+    INSERT INTO feedback (text, app_version)
+    SELECT 'Add tractors', '1.0' FROM generate_series(1, ${testCase.rowCount})`);
+
+  const {count} = await listNames('/staff/feedback');
+
+  expect(count).toBe(testCase.totalCount);
 });
 
 test('a filter narrows the items and the count', async () => {

@@ -4,16 +4,20 @@ import {cities} from './cities.js';
 
 export const userRole = pgEnum('user_role', ['user', 'editor']);
 
-export const users = pgTable('users', {
-  id: id(),
-  phone: text().notNull().unique(),
-  /** Empty until the user chooses one. */
-  displayName: text().notNull().default(''),
-  city: text().references(() => cities.id),
-  role: userRole().notNull().default('user'),
-  suspendedAt: instant(),
-  createdAt: createdAt(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    phone: text().notNull().unique(),
+    /** Empty until the user chooses one. */
+    displayName: text().notNull().default(''),
+    city: text().references(() => cities.id),
+    role: userRole().notNull().default('user'),
+    suspendedAt: instant(),
+    createdAt: createdAt(),
+  },
+  table => [index().on(table.createdAt)],
+);
 
 /** The suspension of a deleted account, which passes to its number's next account. */
 export const retainedSuspensions = pgTable('retained_suspensions', {

@@ -16,5 +16,9 @@ export const auditEntries = pgTable(
     changes: jsonb().$type<AuditChanges>().notNull().default({}),
     createdAt: createdAt(),
   },
-  table => [index().on(table.createdAt), index().on(table.actorId)],
+  table => [
+    index().on(table.createdAt),
+    index().on(table.actorId),
+    index().on(table.recordId),
+  ],
 );

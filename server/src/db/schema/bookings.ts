@@ -40,5 +40,7 @@ export const bookings = pgTable(
     index().on(table.phone, table.date),
     index().on(table.userId),
     index().on(table.dealerId, table.date),
+    index().on(table.status, table.date),
+    index().on(table.createdAt),
   ],
 );

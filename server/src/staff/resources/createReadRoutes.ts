@@ -1,4 +1,14 @@
-import {and, asc, eq, inArray, sql, type SQL} from 'drizzle-orm';
+import {
+  and,
+  asc,
+  Column,
+  eq,
+  inArray,
+  is,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import {z} from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute.js';
 import {
@@ -9,6 +19,7 @@ import {
 } from '../../http/fieldSchemas.js';
 import {mobilePhoneSchema} from '../../http/phoneSchemas.js';
 import {
+  countMatches,
   createStaffPageSchema,
   staffPageQuerySchema,
 } from '../staffPagination.js';
@@ -64,22 +75,35 @@ function createListRoute(resource: Resource<unknown>): Route {
       );
       const selectMatches = () =>
         resource.selectItems(db, now).where(condition);
-      const requestedOrder = sort
-        ? [sql`${sortExpressions[sort]} ${sql.raw(order)} NULLS LAST`]
-        : [];
-      return {
-        items: await selectMatches()
-          .orderBy(
-            ...requestedOrder,
-            ...resource.defaultOrder,
-            asc(resource.table.id),
+      const sortExpression = sort && sortExpressions[sort];
+      const ordering = [
+        ...(sortExpression ? [createOrder(sortExpression, order)] : []),
+        ...resource.defaultOrder,
+        asc(resource.table.id),
+      ];
+      const page = selectMatches()
+        .orderBy(...ordering)
+        .limit(limit)
+        .offset(offset);
+      const [items, totalCount] = await Promise.all([
+        // Selecting the ids first computes no field of a row that `offset` skips.
+        resource
+          .selectItems(db, now)
+          .where(
+            sql`${resource.table.id} IN (SELECT page.id FROM ${page} AS page)`,
           )
-          .limit(limit)
-          .offset(offset),
-        totalCount: await db.$count(sql`${selectMatches()} AS matches`),
-      };
+          .orderBy(...ordering),
+        countMatches(db, selectMatches()),
+      ]);
+      return {items, totalCount};
     },
   });
+}
+
+/** `DESC NULLS LAST` cannot use an ordinary index, so a NOT NULL column omits it. */
+function createOrder(expression: SQLWrapper, order: 'asc' | 'desc'): SQL {
+  const isNullable = !is(expression, Column) || !expression.notNull;
+  return sql`${expression} ${sql.raw(isNullable ? `${order} NULLS LAST` : order)}`;
 }
 
 function matchSearchText(

@@ -2,7 +2,7 @@ import AddIcon from '@mui/icons-material/Add';
 import {Button, Divider, Stack, Typography} from '@mui/material';
 import {useGetList} from 'react-admin';
 import {Link} from 'react-router-dom';
-import {formatCount} from '../../format';
+import {formatTotal} from '../data/formatTotal';
 import {Section} from '../layout/Section';
 
 export function ContentTotals() {
@@ -21,13 +21,15 @@ export function ContentTotals() {
 
 function TotalRow({noun}: {noun: string}) {
   const resource = `${noun}s`;
-  const {total} = useGetList(resource, {pagination: {page: 1, perPage: 1}});
+  const {data, total} = useGetList(resource, {
+    pagination: {page: 1, perPage: 1},
+  });
   return (
     <Stack
       direction="row"
       sx={{alignItems: 'center', justifyContent: 'space-between'}}>
       <Typography>
-        {total === undefined ? '…' : formatCount(total, noun)}
+        {data ? formatTotal(total) : '…'} {total === 1 ? noun : resource}
       </Typography>
       <Button
         component={Link}

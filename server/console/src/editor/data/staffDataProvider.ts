@@ -1,4 +1,9 @@
-import type {DataProvider, GetListParams} from 'react-admin';
+import type {
+  DataProvider,
+  GetListParams,
+  GetListResult,
+  RaRecord,
+} from 'react-admin';
 import {sendRequest} from '../../api/sendRequest';
 
 const MAX_PAGE_SIZE = 50;
@@ -29,14 +34,14 @@ export const staffDataProvider: DataProvider = {
   deleteMany: rejectBulkWrite,
 };
 
-async function fetchPage<Item>(
+async function fetchPage<Item extends RaRecord>(
   resource: string,
   {
     pagination: {page, perPage} = {page: 1, perPage: MAX_PAGE_SIZE},
     sort,
     filter,
   }: GetListParams,
-): Promise<{data: Item[]; total: number}> {
+): Promise<GetListResult<Item>> {
   const parameters = Object.entries({
     ...filter,
     offset: (page - 1) * perPage,
@@ -48,9 +53,18 @@ async function fetchPage<Item>(
     .filter(([, value]) => value !== '');
   const {items, totalCount} = await fetchJson<{
     items: Item[];
-    totalCount: number;
+    totalCount: number | null;
   }>('GET', `${resource}?${new URLSearchParams(parameters)}`);
-  return {data: items, total: totalCount};
+  if (totalCount !== null) {
+    return {data: items, total: totalCount};
+  }
+  return {
+    data: items,
+    pageInfo: {
+      hasPreviousPage: page > 1,
+      hasNextPage: items.length === perPage,
+    },
+  };
 }
 
 function getRecordPath(resource: string, id: string | number): string {

@@ -6,6 +6,7 @@ import {Link} from 'react-router-dom';
 import type {Schemas} from '../../api/apiTypes';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryContent} from '../../components/QueryContent';
+import {formatTotal} from '../data/formatTotal';
 import {PageHeader} from '../layout/PageHeader';
 import {ListingReview} from './ListingReview';
 import {ShortcutButton} from './ShortcutButton';
@@ -27,8 +28,8 @@ export function ModerationQueue() {
       <PageHeader
         title="Moderation"
         description={
-          total
-            ? `${index + 1} of ${total} waiting, oldest first`
+          query.data?.length
+            ? `${index + 1} of ${formatTotal(total)} waiting, oldest first`
             : 'New and edited listings wait here.'
         }>
         <ShortcutButton
@@ -39,7 +40,7 @@ export function ModerationQueue() {
         </ShortcutButton>
         <ShortcutButton
           shortcutKey="j"
-          disabled={index + 1 >= (total ?? 0)}
+          disabled={!query.data || index + 1 >= (total ?? Infinity)}
           onClick={() => setIndex(index + 1)}>
           Skip
         </ShortcutButton>

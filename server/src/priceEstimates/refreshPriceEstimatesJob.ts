@@ -1,7 +1,8 @@
 import {and, desc, eq, sql} from 'drizzle-orm';
 import type {AppContext} from '../context.js';
 import {listings} from '../db/schema/listings.js';
-import {defineJob} from '../jobs/defineJob.js';
+import {defineJob, type Job} from '../jobs/defineJob.js';
+import {enqueueJob} from '../jobs/enqueueJob.js';
 import {matchLiveListings} from '../listings/listingQueries.js';
 import type {PriceEstimator} from './fitMarket.js';
 import {getPriceLabel} from './getPriceLabel.js';
@@ -11,39 +12,55 @@ import type {PriceEstimate} from './priceEstimateSchemas.js';
 /** The event loop is free between batches. */
 const BATCH_SIZE = 50;
 
+/** A further job takes the rest, since a job that runs for two minutes expires. */
+const MAX_BATCH_COUNT = 10;
+
 /** A smaller change of a bound is not worth rewriting the row. */
 const MIN_RELATIVE_CHANGE = 0.02;
 
 type BatchRow = Awaited<ReturnType<typeof loadBatch>>[number];
 
+interface Cursor {
+  postedAtText: string;
+  id: string;
+}
+
 interface RefreshData {
   modelId: string;
   /** `newest` is one batch, which includes a listing that has just become live. */
   scope: 'newest' | 'all';
+  /** The last listing that the previous job of this refresh reached. */
+  cursor?: Cursor;
 }
 
 /** Stores an estimate and a label on the live listings of one model. */
-export const refreshPriceEstimatesJob = defineJob<RefreshData>({
+export const refreshPriceEstimatesJob: Job<RefreshData> = defineJob({
   name: 'refresh-price-estimates',
-  async handler(context, {modelId, scope}) {
-    let rows = await loadBatch(context, modelId);
-    if (rows.length === 0) {
-      return;
-    }
-    const estimator = await loadPriceEstimator(context, modelId);
-    while (rows.length > 0) {
+  async handler(context, data) {
+    const {modelId, scope} = data;
+    let {cursor} = data;
+    let estimator: PriceEstimator | undefined;
+    for (let index = 0; index < MAX_BATCH_COUNT; index += 1) {
+      const rows = await loadBatch(context, modelId, cursor);
+      const lastRow = rows.at(-1);
+      if (!lastRow) {
+        return;
+      }
+      estimator ??= await loadPriceEstimator(context, modelId);
       await refreshBatch(context, estimator, rows);
-      rows =
-        scope === 'all' ? await loadBatch(context, modelId, rows.at(-1)) : [];
+      if (scope === 'newest') {
+        return;
+      }
+      cursor = {postedAtText: lastRow.postedAtText, id: lastRow.id};
     }
+    await enqueueJob(context, context.db, refreshPriceEstimatesJob, {
+      ...data,
+      cursor,
+    });
   },
 });
 
-function loadBatch(
-  {db, clock}: AppContext,
-  modelId: string,
-  cursor?: {postedAtText: string; id: string},
-) {
+function loadBatch({db, clock}: AppContext, modelId: string, cursor?: Cursor) {
   return db
     .select({
       ...comparableFields,

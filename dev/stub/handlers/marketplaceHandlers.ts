@@ -9,6 +9,8 @@ import {
 import type {OperationHandlers} from '../OperationHandlers';
 import {selectById, selectPage} from './selectFixtures';
 
+const messagePage = {...selectPage(messages), enquiry, sellerPhone: null};
+
 export const marketplaceHandlers: OperationHandlers = {
   // Every fixture is in Pune, so the city is ignored.
   listListings: ({query}) =>
@@ -29,9 +31,9 @@ export const marketplaceHandlers: OperationHandlers = {
 
   getUnreadCount: () => ({unreadCount: enquiry.unreadCount}),
   listEnquiries: () => selectPage([enquiry]),
-  lookUpEnquiry: () => ({enquiryId: enquiry.id, subject: enquiry}),
+  lookUpEnquiry: () => ({enquiryId: enquiry.id, subject: enquiry, messagePage}),
   createEnquiry: () => enquiry,
-  listMessages: () => ({...selectPage(messages), enquiry, sellerPhone: null}),
+  listMessages: () => messagePage,
   createMessage: ({body}) => ({
     id: body.messageId,
     message: body.message,

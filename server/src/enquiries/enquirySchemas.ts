@@ -5,6 +5,7 @@ import {
   idSchema,
   instantSchema,
 } from '../http/fieldSchemas.js';
+import {createPageSchema} from '../http/pagination.js';
 import {listingStatusSchema} from '../listings/listingSchemas.js';
 import {FRAUD_SIGNALS} from './fraud/detectFraudSignal.js';
 
@@ -74,10 +75,21 @@ export const enquirySchema = z
   })
   .meta({id: 'Enquiry'});
 
+export const messagePageSchema = createPageSchema(messageSchema)
+  .extend({
+    enquiry: enquirySchema,
+    sellerPhone: z
+      .string()
+      .nullable()
+      .describe('For the buyer of a dealer or of a chatAndCall listing'),
+  })
+  .meta({id: 'MessagePage'});
+
 export type EnquirySide = z.infer<typeof enquirySideSchema>;
 export type SubjectIds = z.infer<typeof subjectIdsSchema>;
 export type MessageInput = z.infer<typeof messageInputSchema>;
 export type Message = z.infer<typeof messageSchema>;
+export type MessagePage = z.infer<typeof messagePageSchema>;
 export type EnquiryListing = z.infer<typeof enquiryListingSchema>;
 export type EnquirySubject = z.infer<typeof enquirySubjectSchema>;
 export type Enquiry = z.infer<typeof enquirySchema>;

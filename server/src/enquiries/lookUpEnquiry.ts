@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {defineRoute} from '../http/defineRoute.js';
 import {idSchema} from '../http/fieldSchemas.js';
-import {enquirySubjectSchema, subjectIdsSchema} from './enquirySchemas.js';
+import {
+  enquirySubjectSchema,
+  messagePageSchema,
+  subjectIdsSchema,
+} from './enquirySchemas.js';
+import {loadMessagePage} from './loadMessagePage.js';
 import {resolveSubject} from './resolveSubject.js';
 
 export const lookUpEnquiry = defineRoute({
@@ -13,7 +18,19 @@ export const lookUpEnquiry = defineRoute({
   access: 'user',
   query: subjectIdsSchema,
   response: z
-    .object({enquiryId: idSchema.nullable(), subject: enquirySubjectSchema})
+    .object({
+      enquiryId: idSchema.nullable(),
+      subject: enquirySubjectSchema,
+      messagePage: z
+        .union([messagePageSchema, z.null()])
+        .describe("The enquiry's first page, which saves a second request"),
+    })
     .meta({id: 'EnquiryLookup'}),
-  handler: ({context, user, query}) => resolveSubject(context, user, query),
+  async handler({context, user, query}) {
+    const {enquiryId, subject} = await resolveSubject(context, user, query);
+    const messagePage = enquiryId
+      ? await loadMessagePage(context, user, enquiryId)
+      : null;
+    return {enquiryId, subject, messagePage};
+  },
 });

@@ -149,14 +149,17 @@ test('refuses the 51st new enquiry of a day', async () => {
   expect(response.status).toBe(429);
 });
 
-test('looks up the existing enquiry on a listing', async () => {
-  const {id, buyer, listing} = await createListingEnquiry(server);
+test('looks up the existing enquiry on a listing, with its messages', async () => {
+  const {id, messageId, buyer, listing} = await createListingEnquiry(server);
 
   const response = await buyer.client.get(
     `/enquiries/lookup?listingId=${listing.id}`,
   );
 
-  expect(response.body.enquiryId).toBe(id);
+  expect(response.body).toMatchObject({
+    enquiryId: id,
+    messagePage: {enquiry: {id}, items: [{id: messageId}]},
+  });
 });
 
 test("looks up the subject, and no other buyer's enquiry", async () => {
@@ -169,6 +172,7 @@ test("looks up the subject, and no other buyer's enquiry", async () => {
 
   expect(response.body).toMatchObject({
     enquiryId: null,
+    messagePage: null,
     subject: {otherPartyName: 'Rohit', listing: {price: listing.price}},
   });
 });

@@ -15,8 +15,6 @@ import {Link} from 'react-router-dom';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
-import {formatNumber} from '../../format';
-import {formatTotal} from '../data/formatTotal';
 import {PageHeader} from '../layout/PageHeader';
 
 interface TableProps extends Pick<DataTableProps, 'expand'> {
@@ -111,12 +109,7 @@ function ListTable({emptyMessage, rowClick, ...tableProps}: TableProps) {
         rowClick={rowClick ?? false}
         {...tableProps}
       />
-      <Pagination
-        rowsPerPageOptions={[10, 25, 50]}
-        labelDisplayedRows={({from, to}) =>
-          `${formatNumber(from)}–${formatNumber(to)} of ${formatTotal(total)}`
-        }
-      />
+      <Pagination rowsPerPageOptions={[10, 25, 50]} />
     </>
   );
 }

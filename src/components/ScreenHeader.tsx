@@ -19,8 +19,13 @@ export function ScreenHeader({title, onBack, trailing}: ScreenHeaderProps) {
 
   return (
     <View style={styles.header}>
-      {/* Equal side widths centre the title; this side yields to a long one. */}
-      <View style={[styles.side, styles.leadingSide, {width: trailingWidth}]}>
+      {/* Equal side widths centre the title; this side takes only what the title leaves. */}
+      <View
+        style={[
+          styles.side,
+          styles.leadingSide,
+          {maxWidth: Math.max(trailingWidth, sizes.touchTarget)},
+        ]}>
         {onBack && (
           <IconButton
             icon="arrow-back"
@@ -56,6 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minWidth: sizes.touchTarget,
   },
-  leadingSide: {flexShrink: 1000},
+  leadingSide: {flexBasis: sizes.touchTarget, flexGrow: 1000},
   title: {flexGrow: 1, flexShrink: 1, textAlign: 'center'},
 });

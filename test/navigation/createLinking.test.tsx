@@ -37,7 +37,7 @@ test('a link to an enquiry without an id offers no futile retry', async () => {
   await renderApp({api, path: 'enquiry', device: createSignedInDevice()});
 
   expect(
-    await screen.findByText('This is no longer available.'),
+    await screen.findByText("This chat isn't available"),
   ).toBeOnTheScreen();
 });
 

@@ -24,6 +24,7 @@ export const enquiries = {
   possibleFraud: 'Possible fraud',
   errorTitle: "Couldn't load this chat",
   unavailableTitle: "This chat isn't available",
+  missingMessage: 'A chat is deleted along with its listing.',
   startTitle: {seller: 'Ask the seller', dealer: 'Ask the dealer'},
   startMessage: {
     seller:

@@ -6,7 +6,7 @@ export const reports = {
     message: 'Report this message',
   },
   explanation:
-    "Choose what is wrong. Our team will check it, and won't say who reported it.",
+    'What is wrong? Our team will check it and keep your name private.',
   reason: {
     fraud: 'Fraud or a scam',
     incorrect: 'Wrong or misleading',

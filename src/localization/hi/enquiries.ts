@@ -27,6 +27,7 @@ export const enquiries: Translation<typeof english> = {
   possibleFraud: 'धोखाधड़ी हो सकती है',
   errorTitle: 'यह चैट लोड नहीं हो सकी',
   unavailableTitle: 'यह चैट उपलब्ध नहीं है',
+  missingMessage: 'विज्ञापन हटने पर उसकी चैट भी हट जाती है।',
   startTitle: {seller: 'विक्रेता से पूछें', dealer: 'डीलर से पूछें'},
   startMessage: {
     seller: 'आपका नंबर नहीं दिखाया जाता। पैसे देने से पहले गाड़ी और उसके कागज़ ज़रूर देखें।',

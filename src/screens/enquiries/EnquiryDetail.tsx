@@ -14,10 +14,11 @@ interface EnquiryDetailProps {
   onBack?: () => void;
 }
 
+/** Only a malformed link fails validation. */
+const MISSING_CODES = ['NOT_FOUND', 'VALIDATION_FAILED'];
 /** Failures that a retry cannot change. */
 const REFUSAL_CODES = [
-  'NOT_FOUND',
-  'VALIDATION_FAILED',
+  ...MISSING_CODES,
   'LISTING_UNAVAILABLE',
   'ENQUIRY_BLOCKED',
   'OWN_CONTENT',
@@ -39,9 +40,8 @@ export function EnquiryDetail({target, onBack}: EnquiryDetailProps) {
           icon="speaker-notes-off"
           title={t('enquiries.unavailableTitle')}
           message={
-            // Only a malformed link fails validation.
-            query.error.errorCode === 'VALIDATION_FAILED'
-              ? t('errors.codes.NOT_FOUND')
+            MISSING_CODES.includes(query.error.errorCode)
+              ? t('enquiries.missingMessage')
               : getErrorMessage(query.error)
           }
           action={onBack && {label: t('common.back'), onPress: onBack}}
@@ -59,7 +59,8 @@ export function EnquiryDetail({target, onBack}: EnquiryDetailProps) {
         {conversation => (
           <ConversationView
             conversation={conversation}
-            banner={<QueryOfflineBanner query={query} />}
+            // Beside the inbox, the list pane has the banner.
+            banner={onBack && <QueryOfflineBanner query={query} />}
             onBack={onBack}
           />
         )}

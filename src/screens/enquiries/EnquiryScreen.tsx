@@ -1,3 +1,4 @@
+import {ReadingColumn} from '../../components/ReadingColumn';
 import {Screen} from '../../components/Screen';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routeTypes';
@@ -11,11 +12,13 @@ export function EnquiryScreen({navigation, route}: ScreenProps<'Enquiry'>) {
       {isGuest ? (
         <GuestInbox onBack={navigation.goBack} />
       ) : (
-        <EnquiryDetail
-          key={JSON.stringify(route.params)}
-          target={route.params ?? {}}
-          onBack={navigation.goBack}
-        />
+        <ReadingColumn>
+          <EnquiryDetail
+            key={JSON.stringify(route.params)}
+            target={route.params ?? {}}
+            onBack={navigation.goBack}
+          />
+        </ReadingColumn>
       )}
     </Screen>
   );

@@ -7,6 +7,7 @@ import {PagedList} from '../../components/PagedList';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {SkeletonRows} from '../../components/SkeletonRows';
 import {TwoPane} from '../../components/TwoPane';
 import {POLLING_INTERVAL_MS} from '../../hooks/QueryState';
 import {useCachedList} from '../../hooks/useCachedList';
@@ -90,6 +91,7 @@ export function Inbox({listingId, onBack}: InboxProps) {
                 onPress={openItem}
               />
             )}
+            skeleton={<SkeletonRows photoPosition="none" />}
             errorTitle={t('enquiries.inboxErrorTitle')}
             emptyState={{
               icon: 'forum',

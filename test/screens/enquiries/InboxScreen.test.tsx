@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {buildPage} from '../../factories/catalogue';
 import {
   buildEnquiry,
@@ -10,12 +10,16 @@ import {renderApp} from '../../support/renderApp';
 import {setWindowSize} from '../../support/setWindowSize';
 import {startFakeApi} from '../../support/startFakeApi';
 
-async function openInbox(enquiries = [buildEnquiry()], path = 'inbox') {
+async function openInbox(
+  enquiries = [buildEnquiry()],
+  path = 'inbox',
+  device = createSignedInDevice(),
+) {
   const api = await startFakeApi({
     'GET /enquiries': buildPage(enquiries),
     'GET /enquiries/swift-enquiry/messages': buildMessagePage(),
   });
-  await renderApp({api, path, device: createSignedInDevice()});
+  await renderApp({api, path, device});
   return api;
 }
 
@@ -82,6 +86,17 @@ test('opens a thread from its row', async () => {
   fireEvent.press(await screen.findByRole('button', {name: /^Rohit/}));
 
   expect(await screen.findByPlaceholderText('Message')).toBeVisible();
+});
+
+test('shows one Offline banner on a tablet', async () => {
+  setWindowSize(1280, 800);
+  const device = createSignedInDevice();
+  await openInbox([buildEnquiry()], 'inbox', device);
+  await screen.findByPlaceholderText('Message');
+
+  act(() => device.networkStatus.setConnected(false));
+
+  expect(await screen.findAllByText(/^Offline · /)).toHaveLength(1);
 });
 
 test('shows the first thread beside the list on a tablet', async () => {

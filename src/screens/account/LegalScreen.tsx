@@ -2,13 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {settingsApi} from '../../api/settingsApi';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
+import {ReadingColumn} from '../../components/ReadingColumn';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {TopTabs} from '../../components/TopTabs';
 import {LegalDocument} from '../../features/legal/LegalDocument';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import type {ScreenProps} from '../../navigation/routeTypes';
-import {sizes, spacing} from '../../theme/metrics';
+import {spacing} from '../../theme/metrics';
 
 const TAB_DOCUMENT_NAMES = ['terms', 'privacy'] as const;
 
@@ -28,19 +29,21 @@ export function LegalScreen({navigation, route}: ScreenProps<'Legal'>) {
         onBack={navigation.goBack}
       />
       <QueryOfflineBanner query={query} />
-      {tabName && (
-        <TopTabs
-          options={TAB_DOCUMENT_NAMES.map(value => ({
-            value,
-            label: t(`account.legal.${value}`),
-          }))}
-          value={tabName}
-          onChange={name => navigation.setParams({document: name})}
-        />
-      )}
-      <ScrollView key={documentName} contentContainerStyle={styles.content}>
-        <LegalDocument documentName={documentName} query={query} />
-      </ScrollView>
+      <ReadingColumn>
+        {tabName && (
+          <TopTabs
+            options={TAB_DOCUMENT_NAMES.map(value => ({
+              value,
+              label: t(`account.legal.${value}`),
+            }))}
+            value={tabName}
+            onChange={name => navigation.setParams({document: name})}
+          />
+        )}
+        <ScrollView key={documentName} contentContainerStyle={styles.content}>
+          <LegalDocument documentName={documentName} query={query} />
+        </ScrollView>
+      </ReadingColumn>
     </Screen>
   );
 }
@@ -48,9 +51,6 @@ export function LegalScreen({navigation, route}: ScreenProps<'Legal'>) {
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
     padding: spacing.gutter,
   },
 });

@@ -6,6 +6,7 @@ export const shortlist = {
   full: 'Your shortlist holds up to {{maxCount}} vehicles. Remove one first.',
   compare: 'Add to Compare',
   priceDrop: '{{amount}} less',
+  refreshFailed: "Couldn't check today's prices. These are the ones you saved.",
   availability: {
     sold: 'Sold',
     unavailable: 'Not available',

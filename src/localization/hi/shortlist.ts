@@ -9,6 +9,7 @@ export const shortlist: Translation<typeof english> = {
   full: 'पसंदीदा में {{maxCount}} गाड़ियाँ ही आ सकती हैं। पहले कोई एक हटाएँ।',
   compare: 'तुलना में जोड़ें',
   priceDrop: '{{amount}} सस्ती',
+  refreshFailed: 'आज की कीमतें नहीं मिल सकीं। ये सेव करते समय की कीमतें हैं।',
   availability: {
     sold: 'बिक गई',
     unavailable: 'उपलब्ध नहीं',

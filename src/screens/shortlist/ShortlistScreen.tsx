@@ -14,6 +14,7 @@ import {useRefreshControl} from '../../hooks/useRefreshControl';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {useAppSelector} from '../../store/storeHooks';
 import {spacing} from '../../theme/metrics';
+import {RefreshFailureNotice} from './RefreshFailureNotice';
 import {ShortlistCard} from './ShortlistCard';
 import {useShortlistEntries} from './useShortlistEntries';
 
@@ -64,6 +65,11 @@ export function ShortlistScreen({navigation}: ScreenProps<'Shortlist'>) {
             keyExtractor={entry => entry.vehicle.id}
             renderItem={({item}) => <ShortlistCard entry={item} />}
             refreshControl={refreshControl}
+            ListHeaderComponent={
+              query.error && !query.data && entries.length > 0 ? (
+                <RefreshFailureNotice onRetry={query.refetch} />
+              ) : null
+            }
             ListEmptyComponent={emptyState}
             contentContainerStyle={styles.content}
           />

@@ -7,7 +7,7 @@ import {
 } from '../../factories/catalogue';
 import {buildListingDetail} from '../../factories/listings';
 import {closeApp, renderApp} from '../../support/renderApp';
-import {startFakeApi} from '../../support/startFakeApi';
+import {createErrorResponse, startFakeApi} from '../../support/startFakeApi';
 
 const listing = buildListingDetail({id: 'swift', price: 485_000});
 
@@ -42,6 +42,16 @@ test("shows a listing's price drop since saving", async () => {
   });
 
   expect(await screen.findByText('₹25,000 less')).toBeOnTheScreen();
+});
+
+test('says so when the current prices fail to load', async () => {
+  await shortlistAndRestart('l/swift', {
+    'GET /listings/statuses': createErrorResponse(500, 'INTERNAL_ERROR'),
+  });
+
+  expect(
+    await screen.findByText(/Couldn't check today's prices/),
+  ).toBeOnTheScreen();
 });
 
 test('marks a listing that has been sold', async () => {

@@ -1,4 +1,5 @@
 import {testPhoneNumbers} from '../../../dev/automation/testPhoneNumbers';
+import type {Page, Schemas} from '../../../src/api/apiTypes';
 import {pressButton} from '../pressButton';
 import type {SceneContext, Scenes} from '../Scene';
 
@@ -8,7 +9,10 @@ export const scenes: Scenes = {
   list: openMyListings,
   scrolled: async context => {
     await openMyListings(context);
-    await context.app.scrollDown(2000);
+    await context.page
+      .getByText(context.t('vehicle.listingStatus.expired'))
+      .first()
+      .scrollIntoViewIfNeeded();
   },
   'signed-out': ({app}) => app.openPath('/my-listings'),
   loading: async ({app}) => {
@@ -39,21 +43,21 @@ export const scenes: Scenes = {
   },
   'mark-sold': context => startListingAction(context, 'markSold'),
   delete: context => startListingAction(context, 'delete'),
-  edit: context => startListingAction(context, 'resubmit'),
+  edit: context => openEditForm(context),
   'edit-loading': async context => {
     await context.app.stallRequests(DETAIL_PATH_PATTERN);
-    await startListingAction(context, 'resubmit');
+    await openEditForm(context);
   },
   'edit-error': async context => {
     await context.app.failRequests(DETAIL_PATH_PATTERN);
-    await startListingAction(context, 'resubmit');
+    await openEditForm(context);
   },
   'edit-unavailable': async ({app}) => {
     await app.signIn(testPhoneNumbers.seller);
     await app.openPath('/my-listings/removed/edit');
   },
   'edit-offline': async context => {
-    await startListingAction(context, 'resubmit');
+    await openEditForm(context);
     await context.page
       .getByRole('button', {name: context.t('sell.next')})
       .waitFor();
@@ -66,7 +70,7 @@ export const scenes: Scenes = {
   },
   'edit-warning': async context => {
     const {page, t} = context;
-    await startListingAction(context, 'resubmit');
+    await openEditForm(context);
     await pressButton(context, t('sell.next'));
     await page.getByLabel(t('sell.fields.description')).fill('New tyres');
     await pressButton(context, t('sell.edit.save'));
@@ -81,8 +85,18 @@ async function openMyListings({app, page, t}: SceneContext): Promise<void> {
 
 async function startListingAction(
   context: SceneContext,
-  action: 'markSold' | 'delete' | 'resubmit',
+  action: 'markSold' | 'delete',
 ): Promise<void> {
   await openMyListings(context);
   await pressButton(context, context.t(`sell.mine.actions.${action}`));
+}
+
+/** Opens the form of the seller's rejected listing. */
+async function openEditForm({app, page}: SceneContext): Promise<void> {
+  await app.signIn(testPhoneNumbers.seller);
+  const response = page.waitForResponse(/\/me\/listings/);
+  await app.openPath('/my-listings');
+  const {items}: Page<Schemas['OwnListing']> = await (await response).json();
+  const listing = items.find(({status}) => status === 'rejected');
+  await app.openPath(`/my-listings/${listing?.id}/edit`);
 }

@@ -1,12 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {AppText} from '../../components/AppText';
-import {MediaPhoto} from '../../components/MediaPhoto';
-import {radii, spacing} from '../../theme/metrics';
+import {useIsCompactList} from '../../hooks/useIsCompactList';
+import {spacing} from '../../theme/metrics';
 import {PriceLabelBadge} from '../priceEstimate/PriceLabelBadge';
+import {ListingRowLayout} from './ListingRowLayout';
 import {useListingLabels} from './useListingLabels';
-
-const THUMBNAIL_ASPECT_RATIO = 4 / 3;
 
 interface ListingRowContentProps {
   listing: Schemas['ListingSummary'];
@@ -14,43 +13,28 @@ interface ListingRowContentProps {
 
 export function ListingRowContent({listing}: ListingRowContentProps) {
   const labels = useListingLabels(listing);
+  const isNarrow = useIsCompactList();
   return (
-    <View style={styles.row}>
-      <MediaPhoto
-        path={listing.coverUrl}
-        aspectRatio={THUMBNAIL_ASPECT_RATIO}
-        borderRadius={radii.thumbnail}
-        style={styles.photo}
-      />
-      <View style={styles.text}>
-        <AppText weight="semiBold" numberOfLines={2}>
-          {labels.title}
-        </AppText>
+    <View style={styles.content}>
+      <ListingRowLayout listing={listing} isNarrow={isNarrow}>
         <View style={styles.priceRow}>
           <AppText weight="semiBold" color="accent">
             {labels.shortPrice}
           </AppText>
           {listing.priceLabel === 'good' && <PriceLabelBadge label="good" />}
         </View>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText variant="caption" color="textSecondary">
           {`${labels.distance} · ${labels.fuel}`}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {labels.cityName}
         </AppText>
-      </View>
+      </ListingRowLayout>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-  },
-  photo: {width: '38%'},
+  content: {padding: spacing.sm},
   priceRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
-  text: {flex: 1},
 });

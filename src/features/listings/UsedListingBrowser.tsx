@@ -65,7 +65,10 @@ export function UsedListingBrowser({
       list={
         <>
           {header}
-          <ListingFilterChips filterState={filterState} />
+          <ListingFilterChips
+            filterState={filterState}
+            isModelFirst={initialFilters !== undefined}
+          />
           <QueryOfflineBanner query={listings} />
           {/* A new key returns to the top of the list. */}
           <View

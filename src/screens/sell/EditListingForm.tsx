@@ -93,7 +93,11 @@ export function EditListingForm({
         onSubmit={requestSave}
         header={
           <Card padding={spacing.sm} style={styles.notice}>
-            <Icon name="info-outline" size={20} color="accent" />
+            <Icon
+              name="info-outline"
+              size={20}
+              color={listing.rejectionReason ? 'danger' : 'accent'}
+            />
             <AppText variant="caption" style={styles.noticeText}>
               {listing.rejectionReason
                 ? t('sell.edit.rejectionNotice', {

@@ -8,11 +8,11 @@ import {QueryContent} from '../../components/QueryContent';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SkeletonRows} from '../../components/SkeletonRows';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {spacing} from '../../theme/metrics';
 import {EditListingForm} from './EditListingForm';
+import {ListingFormSkeleton} from './form/ListingFormSkeleton';
 
 export function EditListingScreen({
   navigation,
@@ -30,7 +30,7 @@ export function EditListingScreen({
     setOriginal(data);
   }
 
-  const skeleton = <SkeletonRows photoPosition="none" />;
+  const skeleton = <ListingFormSkeleton />;
   const unavailableState = {
     icon: 'edit-off',
     title: t('sell.edit.unavailableTitle'),
@@ -67,4 +67,4 @@ export function EditListingScreen({
   );
 }
 
-const styles = StyleSheet.create({banner: {marginBottom: spacing.xs}});
+const styles = StyleSheet.create({banner: {marginBottom: spacing.sm}});

@@ -1,15 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
+import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/showToast';
-import {SkeletonRows} from '../../components/SkeletonRows';
 import {TabHeader} from '../../components/TabHeader';
 import {TextLink} from '../../components/TextLink';
+import {useIsOffline} from '../../hooks/useIsOffline';
 import {useIsRestored} from '../../hooks/useIsRestored';
 import type {TabScreenProps} from '../../navigation/routeTypes';
 import {useAppSelector} from '../../store/storeHooks';
+import {sizes, spacing} from '../../theme/metrics';
+import {ListingFormSkeleton} from './form/ListingFormSkeleton';
 import {NewListingForm} from './NewListingForm';
 import {PublishedState} from './PublishedState';
 
@@ -18,6 +22,7 @@ export function SellScreen({
 }: TabScreenProps<'Sell'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const isRestored = useIsRestored('sellDraft');
   const resetCount = useAppSelector(state => state.sellDraft.resetCount);
   const [publishedListing, setPublishedListing] =
@@ -45,13 +50,20 @@ export function SellScreen({
 
   return (
     <Screen excludedEdges={['bottom']}>
-      <TabHeader
-        title={t('sell.title')}
-        trailing={
-          <TextLink label={t('sell.mine.title')} onPress={openMyListings} />
-        }
-      />
-      {!isRestored && <SkeletonRows photoPosition="none" />}
+      <View style={styles.header}>
+        <TabHeader
+          title={t('sell.title')}
+          trailing={
+            <TextLink label={t('sell.mine.title')} onPress={openMyListings} />
+          }
+        />
+      </View>
+      {isOffline && (
+        <View style={styles.banner}>
+          <OfflineBanner />
+        </View>
+      )}
+      {!isRestored && <ListingFormSkeleton />}
       {isRestored && !publishedListing && (
         <NewListingForm key={resetCount} onPublished={confirmPublication} />
       )}
@@ -65,3 +77,8 @@ export function SellScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: {alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth},
+  banner: {marginBottom: spacing.sm},
+});

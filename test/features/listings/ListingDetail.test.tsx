@@ -28,6 +28,12 @@ test('shows the variant, the facts and the seller', async () => {
   expect(screen.getByText('Rohit')).toBeOnTheScreen();
 });
 
+test('offers the seller no shortlisting of their own listing', async () => {
+  await renderListing({isOwner: true}, createSignedInDevice());
+
+  expect(screen.queryByLabelText(/to your shortlist/)).not.toBeOnTheScreen();
+});
+
 test('asks a guest to sign in before contacting the seller', async () => {
   await renderListing();
 

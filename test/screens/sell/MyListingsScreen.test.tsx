@@ -130,3 +130,19 @@ test('shows the first listing beside the list on a tablet', async () => {
 
   expect(await screen.findByText('Serviced on schedule.')).toBeVisible();
 });
+
+test('a 7-inch tablet offers the actions of the open listing only', async () => {
+  setWindowSize(600, 960);
+  const rejectedListing = buildOwnListing({id: 'other', status: 'rejected'});
+
+  await renderMyListings(
+    {},
+    {
+      'GET /me/listings': buildPage([buildOwnListing(), rejectedListing]),
+      'GET /listings/swift-listing': buildListingDetail({isOwner: true}),
+    },
+  );
+
+  expect(screen.getByRole('button', {name: 'Mark sold'})).toBeVisible();
+  expect(screen.queryByText('Edit and resubmit')).not.toBeOnTheScreen();
+});

@@ -96,6 +96,14 @@ test.each([
   },
 );
 
+test('shows the Offline banner without a connection', async () => {
+  const {device} = await renderPhotosStep();
+
+  act(() => device.networkStatus.setConnected(false));
+
+  expect(screen.getByText('Offline')).toBeVisible();
+});
+
 test('disables Publish offline and says why', async () => {
   const {device} = await renderPhotosStep();
 

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -9,10 +9,8 @@ import {useRequireSignIn} from '../../signIn/useRequireSignIn';
 import type {ListingProps} from './ListingProps';
 
 export function ListingActions({listing}: ListingProps) {
-  const routeName = useRoute().name;
   if (listing.isOwner) {
-    // In My Listings, the card beside this pane has the owner's actions.
-    return routeName !== 'MyListings' && <OwnerActions listing={listing} />;
+    return <OwnerActions listing={listing} />;
   }
   return listing.status === 'live' ? (
     <ContactSellerButton listing={listing} />
@@ -24,11 +22,12 @@ export function ListingActions({listing}: ListingProps) {
 function OwnerActions({listing}: ListingProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isRejected = listing.status === 'rejected';
   return (
     <View style={styles.row}>
       {listing.status !== 'sold' && (
         <Button
-          variant="outline"
+          variant={isRejected ? 'primary' : 'outline'}
           icon="edit"
           label={t('listings.detail.edit')}
           onPress={() =>
@@ -38,6 +37,7 @@ function OwnerActions({listing}: ListingProps) {
         />
       )}
       <Button
+        variant={isRejected ? 'outline' : 'primary'}
         label={t('listings.detail.manage')}
         onPress={() =>
           navigation.navigate('MyListings', undefined, {pop: true})

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import {useIsTwoPane} from '../../../hooks/useIsTwoPane';
 import {useWatchedListings} from '../../liveUpdates/useWatchedListings';
 import {ModelSkeleton} from '../../models/ModelSkeleton';
 import {useRecordView} from '../../shortlist/useRecordView';
+import {ListingActions} from './ListingActions';
 import {PhoneListingLayout} from './PhoneListingLayout';
 import {TabletListingLayout} from './TabletListingLayout';
 
@@ -20,9 +22,15 @@ interface ListingDetailProps {
   listingId: string;
   /** Omit it in a detail pane. With it, this view applies the top inset itself. */
   onBack?: () => void;
+  /** Replaces the usual actions in a detail pane; `false` shows none. */
+  actions?: ReactNode;
 }
 
-export function ListingDetail({listingId, onBack}: ListingDetailProps) {
+export function ListingDetail({
+  listingId,
+  onBack,
+  actions,
+}: ListingDetailProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTwoPane();
@@ -67,7 +75,12 @@ export function ListingDetail({listingId, onBack}: ListingDetailProps) {
               ),
           },
         }}>
-        {listing => <TabletListingLayout listing={listing} />}
+        {listing => (
+          <TabletListingLayout
+            listing={listing}
+            actions={actions ?? <ListingActions listing={listing} />}
+          />
+        )}
       </QueryContent>
     </SafeAreaView>
   );

@@ -9,6 +9,8 @@ import {useListingLabels} from '../useListingLabels';
 import type {ListingProps} from './ListingProps';
 import {ListingStatusNotice} from './ListingStatusNotice';
 
+const FACT_GAP = 6;
+
 /** The status, title, price and key facts. */
 export function ListingHeadline({listing}: ListingProps) {
   const {t} = useTranslation();
@@ -34,26 +36,31 @@ export function ListingHeadline({listing}: ListingProps) {
         </View>
       </View>
       <View style={styles.facts}>
-        <FactTile
-          icon="speed"
-          value={formatIndianNumber(listing.kmDriven)}
-          label={t('listings.detail.km')}
-        />
-        <FactTile
-          icon={listing.fuel === 'electric' ? 'bolt' : 'local-gas-station'}
-          value={labels.fuel}
-          label={t('listings.detail.fuel')}
-        />
-        <FactTile
-          icon="settings"
-          value={labels.transmission}
-          label={t('listings.detail.gearbox')}
-        />
-        <FactTile
-          icon="person"
-          value={labels.ownerOrdinal}
-          label={t('listings.detail.owner')}
-        />
+        <View style={styles.factPair}>
+          <FactTile
+            icon="speed"
+            value={formatIndianNumber(listing.kmDriven)}
+            label={t('listings.detail.km')}
+          />
+          <FactTile
+            icon={listing.fuel === 'electric' ? 'bolt' : 'local-gas-station'}
+            value={labels.fuel}
+            label={t('listings.detail.fuel')}
+          />
+        </View>
+        <View style={styles.factPair}>
+          {' '}
+          <FactTile
+            icon="settings"
+            value={labels.transmission}
+            label={t('listings.detail.gearbox')}
+          />
+          <FactTile
+            icon="person"
+            value={labels.ownerOrdinal}
+            label={t('listings.detail.owner')}
+          />
+        </View>
       </View>
     </View>
   );
@@ -68,5 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  facts: {flexDirection: 'row', gap: 8},
+  // The tiles wrap in pairs, so that none is left alone on a row.
+  facts: {flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP},
+  factPair: {flexGrow: 1, flexDirection: 'row', gap: FACT_GAP},
 });

@@ -61,10 +61,12 @@ export function PhoneListingLayout({
         isSolid={isHeaderSolid}
         actions={
           <>
-            <ShortlistButton
-              vehicle={createListingSnapshot(listing)}
-              variant={buttonVariant}
-            />
+            {!listing.isOwner && (
+              <ShortlistButton
+                vehicle={createListingSnapshot(listing)}
+                variant={buttonVariant}
+              />
+            )}
             <ShareListingButton listing={listing} variant={buttonVariant} />
           </>
         }

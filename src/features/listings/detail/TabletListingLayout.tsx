@@ -1,9 +1,9 @@
+import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import {useContainerWidth} from '../../../hooks/useContainerWidth';
 import {radii, spacing} from '../../../theme/metrics';
 import {ShortlistButton} from '../../shortlist/ShortlistButton';
-import {ListingActions} from './ListingActions';
 import {ListingHeadline} from './ListingHeadline';
 import {ListingInformation} from './ListingInformation';
 import {ListingPhotos} from './ListingPhotos';
@@ -12,8 +12,15 @@ import {ShareListingButton} from './ShareListingButton';
 
 const TWO_COLUMN_MIN_WIDTH = 720;
 
+interface TabletListingLayoutProps extends ListingProps {
+  actions: ReactNode;
+}
+
 /** The actions scroll with the content, since the tab bar's Sell button overlaps a pane. */
-export function TabletListingLayout({listing}: ListingProps) {
+export function TabletListingLayout({
+  listing,
+  actions,
+}: TabletListingLayoutProps) {
   const {width, onLayout} = useContainerWidth();
   const isTwoColumn = width >= TWO_COLUMN_MIN_WIDTH;
 
@@ -25,16 +32,18 @@ export function TabletListingLayout({listing}: ListingProps) {
             <View style={isTwoColumn && styles.photoColumn}>
               <ListingPhotos listing={listing} style={styles.photos} />
               <View style={styles.photoButtons}>
-                <ShortlistButton
-                  vehicle={createListingSnapshot(listing)}
-                  variant="overlay"
-                />
+                {!listing.isOwner && (
+                  <ShortlistButton
+                    vehicle={createListingSnapshot(listing)}
+                    variant="overlay"
+                  />
+                )}
                 <ShareListingButton listing={listing} variant="overlay" />
               </View>
             </View>
             <View style={[styles.stack, isTwoColumn && styles.headlineColumn]}>
               <ListingHeadline listing={listing} />
-              <ListingActions listing={listing} />
+              {actions}
             </View>
           </View>
           <ListingInformation listing={listing} />

@@ -19,17 +19,29 @@ const KM_LIMITS = {
 
 interface ListingFilterChipsProps {
   filterState: ListingFilterState;
+  /** Keeps the brand and model in view when the list opens filtered by them. */
+  isModelFirst: boolean;
 }
 
 export function ListingFilterChips({
   filterState: {filters, changeFilters, changeCity},
+  isModelFirst,
 }: ListingFilterChipsProps) {
   const {t} = useTranslation();
   const {formatKilometres} = useFormat();
   const {vehicleType} = filters;
+  const brandAndModel = (
+    <BrandModelFilterChips
+      vehicleType={vehicleType}
+      brandId={filters.brandId}
+      modelId={filters.modelId}
+      onChange={changeFilters}
+    />
+  );
 
   return (
     <ChipRow>
+      {isModelFirst && brandAndModel}
       <SortChip
         options={SORTS.map(value => ({
           value,
@@ -46,12 +58,7 @@ export function ListingFilterChips({
           changeFilters({priceMin: minimum, priceMax: maximum})
         }
       />
-      <BrandModelFilterChips
-        vehicleType={vehicleType}
-        brandId={filters.brandId}
-        modelId={filters.modelId}
-        onChange={changeFilters}
-      />
+      {!isModelFirst && brandAndModel}
       <YearFilterChip
         value={{minimum: filters.yearMin, maximum: filters.yearMax}}
         onChange={({minimum, maximum}) =>

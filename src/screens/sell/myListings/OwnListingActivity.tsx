@@ -6,31 +6,39 @@ import {AppText} from '../../../components/AppText';
 import {TextLink} from '../../../components/TextLink';
 import {formatIndianNumber} from '../../../domain/formatIndianNumber';
 import {countCalendarDays} from '../../../domain/indiaCalendar';
-import {useIsCompactList} from '../../../hooks/useIsCompactList';
 import {spacing} from '../../../theme/metrics';
 
 interface OwnListingActivityProps {
   listing: Schemas['OwnListing'];
+  /** Shows only the counts. */
+  isCompact: boolean;
 }
 
 /** What the status means for the seller, then the views, enquiries and days left. */
-export function OwnListingActivity({listing}: OwnListingActivityProps) {
+export function OwnListingActivity({
+  listing,
+  isCompact,
+}: OwnListingActivityProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isCompact = useIsCompactList();
   const daysLeft = useDaysLeftLabel(listing);
   const {id, status, views, enquiryCount, postedAt} = listing;
-  const statusNote =
+  const note =
     status === 'pending' || status === 'expired'
       ? t(`sell.mine.note.${status}`)
       : listing.rejectionReason;
-  // A compact card has no room for the days left beside the counts.
-  const note = statusNote ?? (isCompact ? daysLeft : null);
 
   return (
-    <View style={[styles.container, postedAt === null && styles.noteOnly]}>
-      {note ? (
-        <AppText variant="caption" color="textSecondary" style={styles.note}>
+    <View
+      style={[
+        styles.container,
+        isCompact && postedAt !== null && styles.compact,
+      ]}>
+      {note && !isCompact ? (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={[styles.note, postedAt === null && styles.lastNote]}>
           {note}
         </AppText>
       ) : null}
@@ -75,7 +83,9 @@ function useDaysLeftLabel({
 
 const styles = StyleSheet.create({
   container: {paddingHorizontal: 2},
-  noteOnly: {paddingBottom: spacing.sm},
+  // The link's touch target supplies the card's bottom padding.
+  compact: {marginBottom: -spacing.sm},
+  lastNote: {paddingBottom: spacing.sm},
   note: {paddingTop: spacing.sm},
   counts: {
     flexDirection: 'row',

@@ -9,7 +9,9 @@ import {TwoPane} from '../../../components/TwoPane';
 import {ListingDetail} from '../../../features/listings/detail/ListingDetail';
 import {POLLING_INTERVAL_MS} from '../../../hooks/QueryState';
 import {useCachedList} from '../../../hooks/useCachedList';
+import {useIsCompactList} from '../../../hooks/useIsCompactList';
 import {usePaneSelection} from '../../../hooks/usePaneSelection';
+import {OwnListingActions} from './OwnListingActions';
 import {OwnListingCard} from './OwnListingCard';
 import {useListingActions} from './useListingActions';
 
@@ -31,6 +33,8 @@ export function OwnListingBrowser({header, onSell}: OwnListingBrowserProps) {
     navigation.navigate('ListingDetail', {listingId}),
   );
   const {startAction, confirmation} = useListingActions();
+  const isCompact = useIsCompactList();
+  const selectedListing = listings.data?.find(({id}) => id === selectedId);
 
   return (
     <TwoPane
@@ -47,6 +51,7 @@ export function OwnListingBrowser({header, onSell}: OwnListingBrowserProps) {
               <OwnListingCard
                 listing={item}
                 isSelected={item.id === selectedId}
+                isCompact={isCompact}
                 onOpen={openItem}
                 onAction={startAction}
               />
@@ -63,7 +68,20 @@ export function OwnListingBrowser({header, onSell}: OwnListingBrowserProps) {
         </>
       }
       detail={
-        selectedId && <ListingDetail key={selectedId} listingId={selectedId} />
+        selectedListing && (
+          <ListingDetail
+            key={selectedId}
+            listingId={selectedListing.id}
+            actions={
+              isCompact && (
+                <OwnListingActions
+                  listing={selectedListing}
+                  onAction={startAction}
+                />
+              )
+            }
+          />
+        )
       }
     />
   );

@@ -1,75 +1,41 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import type {Schemas} from '../../../api/apiTypes';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Touchable} from '../../../components/Touchable';
-import {useIsOffline} from '../../../hooks/useIsOffline';
 import {spacing} from '../../../theme/metrics';
+import {
+  OwnListingActions,
+  type OwnListingActionsProps,
+} from './OwnListingActions';
 import {OwnListingActivity} from './OwnListingActivity';
 import {OwnListingSummary} from './OwnListingSummary';
 
-export type ListingAction =
-  'edit' | 'resubmit' | 'markSold' | 'renew' | 'delete';
-
-const ACTIONS_BY_STATUS: Record<Schemas['ListingStatus'], ListingAction[]> = {
-  pending: ['edit', 'markSold', 'delete'],
-  live: ['edit', 'markSold', 'delete'],
-  rejected: ['resubmit', 'delete'],
-  expired: ['renew', 'edit', 'markSold', 'delete'],
-  sold: ['delete'],
-};
-
-const BUTTON_VARIANTS = {
-  edit: 'secondary',
-  resubmit: 'secondary',
-  markSold: 'secondary',
-  renew: 'outline',
-  delete: 'danger',
-} as const;
-
-interface OwnListingCardProps {
-  listing: Schemas['OwnListing'];
+interface OwnListingCardProps extends OwnListingActionsProps {
   isSelected: boolean;
+  /** Omits the status note and the actions, which the detail pane then shows. */
+  isCompact: boolean;
   onOpen: (listingId: string) => void;
-  /** The pressed button shows a spinner while a returned promise is pending. */
-  onAction: (action: ListingAction, listing: Schemas['OwnListing']) => unknown;
 }
 
 export function OwnListingCard({
   listing,
   isSelected,
+  isCompact,
   onOpen,
   onAction,
 }: OwnListingCardProps) {
-  const {t} = useTranslation();
-  const isOffline = useIsOffline();
   return (
     <Card padding={spacing.sm} isSelected={isSelected}>
       <Touchable aria-selected={isSelected} onPress={() => onOpen(listing.id)}>
-        <OwnListingSummary listing={listing} />
+        <OwnListingSummary listing={listing} isNarrow={isCompact} />
       </Touchable>
-      <OwnListingActivity listing={listing} />
+      <OwnListingActivity listing={listing} isCompact={isCompact} />
       {/* The key resets a pending button when the list recycles this card. */}
-      <View key={listing.id} style={styles.actions}>
-        {ACTIONS_BY_STATUS[listing.status].map(action => (
-          <Button
-            key={action}
-            size="small"
-            variant={BUTTON_VARIANTS[action]}
-            label={t(`sell.mine.actions.${action}`)}
-            isDisabled={isOffline}
-            onPress={() => onAction(action, listing)}
-            style={action === 'renew' ? styles.fullWidthAction : styles.action}
-          />
-        ))}
-      </View>
+      {!isCompact && (
+        <OwnListingActions
+          key={listing.id}
+          listing={listing}
+          onAction={onAction}
+        />
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  action: {flexGrow: 1, minWidth: 80},
-  fullWidthAction: {width: '100%'},
-});

@@ -1,39 +1,29 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/apiTypes';
 import {AppText} from '../../../components/AppText';
-import {MediaPhoto} from '../../../components/MediaPhoto';
-import {formatListingTitle} from '../../../domain/formatListingTitle';
 import {formatRupees} from '../../../domain/formatRupees';
+import {ListingRowLayout} from '../../../features/listings/ListingRowLayout';
 import {ListingStatusBadge} from '../../../features/listings/ListingStatusBadge';
-import {radii, spacing} from '../../../theme/metrics';
 
 interface OwnListingSummaryProps {
   listing: Schemas['ListingSummary'];
+  isNarrow?: boolean;
 }
 
-export function OwnListingSummary({listing}: OwnListingSummaryProps) {
+export function OwnListingSummary({
+  listing,
+  isNarrow = false,
+}: OwnListingSummaryProps) {
   return (
-    <View style={styles.row}>
-      <MediaPhoto
-        path={listing.coverUrl}
-        borderRadius={radii.thumbnail}
-        style={styles.photo}
-      />
-      <View style={styles.text}>
-        <ListingStatusBadge status={listing.status} />
-        <AppText weight="semiBold" numberOfLines={2}>
-          {formatListingTitle(listing)}
-        </AppText>
+    <ListingRowLayout listing={listing} isNarrow={isNarrow}>
+      <View style={styles.facts}>
         <AppText weight="semiBold" color="accent">
           {formatRupees(listing.price)}
         </AppText>
+        <ListingStatusBadge status={listing.status} />
       </View>
-    </View>
+    </ListingRowLayout>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  photo: {width: '36%', maxWidth: 150},
-  text: {flex: 1, alignItems: 'flex-start', gap: 1},
-});
+const styles = StyleSheet.create({facts: {alignItems: 'flex-start', gap: 3}});

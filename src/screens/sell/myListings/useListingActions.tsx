@@ -8,7 +8,7 @@ import {showToast} from '../../../components/showToast';
 import {formatListingTitle} from '../../../domain/formatListingTitle';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {MarkSoldSheet} from './MarkSoldSheet';
-import type {ListingAction} from './OwnListingCard';
+import type {ListingAction} from './OwnListingActions';
 
 type OwnListing = Schemas['OwnListing'];
 

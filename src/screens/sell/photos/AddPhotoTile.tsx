@@ -20,6 +20,7 @@ interface AddPhotoTileProps {
 export function AddPhotoTile({photoCount, onSelectSource}: AddPhotoTileProps) {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isFirst = photoCount === 0;
 
   function selectSource(source: PhotoSource): void {
     setIsSheetOpen(false);
@@ -31,10 +32,13 @@ export function AddPhotoTile({photoCount, onSelectSource}: AddPhotoTileProps) {
       <Touchable
         aria-label={t('sell.photos.add')}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.tile}>
-        <Icon name="add-a-photo" size={26} color="accent" />
-        <AppText variant="caption" color="accent" style={styles.label}>
-          {photoCount === 0
+        style={[styles.tile, isFirst ? styles.firstTile : styles.gridTile]}>
+        <Icon name="add-a-photo" size={isFirst ? 36 : 26} color="accent" />
+        <AppText
+          variant={isFirst ? 'cardTitle' : 'caption'}
+          color="accent"
+          style={styles.label}>
+          {isFirst
             ? t('sell.photos.add')
             : t('sell.photos.count', {
                 photoCount,
@@ -68,11 +72,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    aspectRatio: TILE_ASPECT_RATIO,
     borderRadius: radii.thumbnail,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.accent,
   },
+  firstTile: {minHeight: 120, backgroundColor: colors.surface},
+  gridTile: {aspectRatio: TILE_ASPECT_RATIO},
   label: {textAlign: 'center'},
 });

@@ -6,6 +6,7 @@ import {Skeleton} from '../../../components/Skeleton';
 import type {ListingPhoto} from '../../../domain/listingForm/ListingFormValues';
 import {LISTING_LIMITS} from '../../../domain/listingForm/parseListingForm';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import {useIsTwoPane} from '../../../hooks/useIsTwoPane';
 import {spacing} from '../../../theme/metrics';
 import {useListingField} from '../form/useListingField';
 import {AddPhotoTile} from './AddPhotoTile';
@@ -38,6 +39,8 @@ export function PhotosField({selection, uploads}: PhotosFieldProps) {
     selection.pendingCount === 0 &&
     photos.length < LISTING_LIMITS.photoUrls.maxItems;
 
+  const cellStyle = useIsTwoPane() ? styles.tabletCell : styles.phoneCell;
+
   function removePhoto(photo: ListingPhoto): void {
     uploads.cancelUpload(photo.id);
     selection.removePhoto(photo);
@@ -52,7 +55,7 @@ export function PhotosField({selection, uploads}: PhotosFieldProps) {
       )}>
       <View style={styles.grid}>
         {photos.map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
+          <View key={photo.id} style={cellStyle}>
             <PhotoTile
               photo={photo}
               index={index}
@@ -64,12 +67,12 @@ export function PhotosField({selection, uploads}: PhotosFieldProps) {
           </View>
         ))}
         {Array.from({length: selection.pendingCount}, (_, index) => (
-          <View key={index} style={styles.cell}>
+          <View key={index} style={cellStyle}>
             <Skeleton aspectRatio={TILE_ASPECT_RATIO} />
           </View>
         ))}
         {canAdd && (
-          <View style={styles.cell}>
+          <View style={photos.length > 0 ? cellStyle : styles.fullWidthCell}>
             <AddPhotoTile
               photoCount={photos.length}
               onSelectSource={selection.addPhotos}
@@ -92,5 +95,7 @@ export function PhotosField({selection, uploads}: PhotosFieldProps) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs},
-  cell: {width: '33.33%', padding: spacing.xs},
+  phoneCell: {width: '33.33%', padding: spacing.xs},
+  tabletCell: {width: '25%', padding: spacing.xs},
+  fullWidthCell: {width: '100%', padding: spacing.xs},
 });

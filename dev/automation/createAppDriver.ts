@@ -50,11 +50,14 @@ export function createAppDriver(page: Page, apiUrl: string) {
       const {user, ...tokens} = session;
       await setStorageItems({
         'secret:sessionTokens': JSON.stringify(tokens),
-        // redux-persist serializes each field of a slice separately.
-        'persist:session': JSON.stringify({user: JSON.stringify(user)}),
+        ...serializeSlices({session: {user}}),
       });
       return session;
     },
+
+    /** Stores the state of persisted slices, by name, for the next `openPath` to restore. */
+    storeSlices: (slices: Record<string, object>) =>
+      setStorageItems(serializeSlices(slices)),
 
     /** Reads from the API directly, for example to look up an id. */
     async fetchJson<Body>(path: string): Promise<Body> {
@@ -97,6 +100,21 @@ export function createAppDriver(page: Page, apiUrl: string) {
       await page.mouse.wheel(0, distance);
     },
   };
+}
+
+/** redux-persist gives each slice a key, and serializes each of its fields separately. */
+function serializeSlices(
+  slices: Record<string, object>,
+): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(slices).map(([name, state]) => {
+      const fields = Object.entries(state).map(([key, value]) => [
+        key,
+        JSON.stringify(value),
+      ]);
+      return [`persist:${name}`, JSON.stringify(Object.fromEntries(fields))];
+    }),
+  );
 }
 
 /** Runs in the page. */

@@ -35,8 +35,11 @@ export interface PriceEstimator {
   estimatePrice(vehicle: VehicleFacts, sellerId?: string): PriceEstimate | null;
 }
 
-interface Market {
-  createModelEstimator(modelId: string): PriceEstimator;
+export interface Market {
+  /** How many of the comparables informed the fit. */
+  observationCount: number;
+  /** `modelComparables` are of one model, and need not be among the market's. */
+  createModelEstimator(modelComparables: Comparable[]): PriceEstimator;
 }
 
 interface SellerObservation extends Observation {
@@ -48,19 +51,19 @@ interface SellerObservation extends Observation {
  * Of one seller's `comparables` of a model, only the first counts.
  */
 export function fitMarket(comparables: Comparable[]): Market {
-  const observationsByModel = groupByModel(comparables);
-  const marketFit = fitSlopes(
-    [...observationsByModel.values()].filter(
-      group => group.length >= MIN_MARKET_GROUP_SIZE,
-    ),
+  const {slopes: marketSlopes, residuals} = fitSlopes(
+    groupByModel(comparables)
+      .map(createObservations)
+      .filter(group => group.length >= MIN_MARKET_GROUP_SIZE),
     MARKET_PRIOR,
   );
-  const marketSpread = calculateSpread(marketFit.residuals);
+  const marketSpread = calculateSpread(residuals);
   return {
-    createModelEstimator(modelId) {
-      const observations = observationsByModel.get(modelId) ?? [];
+    observationCount: residuals.length,
+    createModelEstimator(modelComparables) {
+      const observations = createObservations(modelComparables);
       const {slopes} = fitSlopes([observations], {
-        slopes: marketFit.slopes,
+        slopes: marketSlopes,
         deviation: MODEL_SLOPE_DEVIATION,
       });
       return createEstimator(observations, slopes, marketSpread);
@@ -68,23 +71,30 @@ export function fitMarket(comparables: Comparable[]): Market {
   };
 }
 
-function groupByModel(
-  comparables: Comparable[],
-): Map<string, SellerObservation[]> {
-  const groups = new Map<string, SellerObservation[]>();
-  const countedKeys = new Set<string>();
+function groupByModel(comparables: Comparable[]): Comparable[][] {
+  const groups = new Map<string, Comparable[]>();
   for (const comparable of comparables) {
-    const {modelId, sellerId, price} = comparable;
-    const key = `${modelId} ${sellerId}`;
-    if (!countedKeys.has(key)) {
-      countedKeys.add(key);
-      const group = groups.get(modelId) ?? [];
+    const group = groups.get(comparable.modelId) ?? [];
+    group.push(comparable);
+    groups.set(comparable.modelId, group);
+  }
+  return [...groups.values()];
+}
+
+function createObservations(comparables: Comparable[]): SellerObservation[] {
+  const observations = new Map<string, SellerObservation>();
+  for (const comparable of comparables) {
+    const {sellerId, price} = comparable;
+    if (!observations.has(sellerId)) {
       const features = getFeatures(comparable);
-      group.push({sellerId, features, logPrice: Math.log(price)});
-      groups.set(modelId, group);
+      observations.set(sellerId, {
+        sellerId,
+        features,
+        logPrice: Math.log(price),
+      });
     }
   }
-  return groups;
+  return [...observations.values()];
 }
 
 function createEstimator(

@@ -16,7 +16,8 @@ const {year, kmDriven, owners, fuel, transmission} = listingContentSchema.shape;
 const getEstimatorCache = memoizeByContext(
   context =>
     new LRUCache<string, PriceEstimator>({
-      max: 200,
+      // An estimator holds up to 100 KB.
+      max: 50,
       ttl: MINUTE_MS,
       ignoreFetchAbort: true,
       fetchMethod: modelId => loadPriceEstimator(context, modelId),

@@ -1,16 +1,28 @@
-import {and, desc, eq, gt, ne, sql} from 'drizzle-orm';
-import {addDays} from '../calendar.js';
+import {and, desc, eq, gt, isNotNull, sql, type SQL} from 'drizzle-orm';
+import {LRUCache} from 'lru-cache';
+import {addDays, MINUTE_MS} from '../calendar.js';
 import type {AppContext} from '../context.js';
-import {models} from '../db/schema/catalogue.js';
 import {listings} from '../db/schema/listings.js';
+import type {ListingRow} from '../listings/listingLifecycle.js';
 import {matchLiveListings} from '../listings/listingQueries.js';
-import {fitMarket, type PriceEstimator} from './fitMarket.js';
+import {memoizeByContext} from '../memoizeByContext.js';
+import {
+  fitMarket,
+  type Comparable,
+  type Market,
+  type PriceEstimator,
+} from './fitMarket.js';
+
+type VehicleType = ListingRow['vehicleType'];
 
 const MAX_AGE_DAYS = 365;
 
 /** These bound the time and memory of one fit, whatever the size of the table. */
 const MAX_MODEL_ROW_COUNT = 500;
 const MAX_MARKET_ROW_COUNT = 2_000;
+
+/** A smaller market is quick to fit, and needs the model's own comparables. */
+const MIN_SHARED_OBSERVATION_COUNT = 200;
 
 export const comparableFields = {
   modelId: sql<string>`${listings.modelId}`,
@@ -23,35 +35,66 @@ export const comparableFields = {
   price: listings.price,
 };
 
-/** Fits the model's newest approved listings, beside those of its vehicle type. */
+const getSharedMarkets = memoizeByContext(
+  () => new LRUCache<VehicleType, Market>({max: 2, ttl: MINUTE_MS}),
+);
+
+/** Fits the model's newest approved listings, starting from its vehicle type's fit. */
 export async function loadPriceEstimator(
-  {db, clock}: AppContext,
+  context: AppContext,
   modelId: string,
 ): Promise<PriceEstimator> {
-  const now = clock.now();
-  const isRecent = gt(listings.approvedAt, addDays(now, -MAX_AGE_DAYS));
-  const vehicleType = db
-    .select({vehicleType: models.vehicleType})
-    .from(models)
-    .where(eq(models.id, modelId));
-  const modelRows = await db
-    .select(comparableFields)
+  const modelRows = await context.db
+    .select({...comparableFields, vehicleType: listings.vehicleType})
     .from(listings)
-    .where(and(eq(listings.modelId, modelId), isRecent))
+    .where(
+      and(
+        eq(listings.modelId, modelId),
+        matchRecentApproval(context.clock.now()),
+      ),
+    )
     .orderBy(desc(listings.approvedAt), desc(listings.id))
     .limit(MAX_MODEL_ROW_COUNT);
-  const marketRows = await db
+  const [firstRow] = modelRows;
+  if (!firstRow) {
+    return {estimatePrice: () => null};
+  }
+  const market = await loadMarket(context, firstRow.vehicleType, modelRows);
+  return market.createModelEstimator(modelRows);
+}
+
+async function loadMarket(
+  context: AppContext,
+  vehicleType: VehicleType,
+  modelRows: Comparable[],
+): Promise<Market> {
+  const sharedMarkets = getSharedMarkets(context);
+  const sharedMarket = sharedMarkets.get(vehicleType);
+  if (sharedMarket) {
+    return sharedMarket;
+  }
+  const now = context.clock.now();
+  const marketRows = await context.db
     .select(comparableFields)
     .from(listings)
     .where(
       and(
         eq(listings.vehicleType, vehicleType),
-        ne(listings.modelId, modelId),
+        isNotNull(listings.modelId),
         matchLiveListings(now),
-        isRecent,
+        matchRecentApproval(now),
       ),
     )
     .orderBy(desc(listings.postedAt), desc(listings.id))
     .limit(MAX_MARKET_ROW_COUNT);
-  return fitMarket([...modelRows, ...marketRows]).createModelEstimator(modelId);
+  const market = fitMarket(marketRows);
+  if (market.observationCount < MIN_SHARED_OBSERVATION_COUNT) {
+    return fitMarket([...modelRows, ...marketRows]);
+  }
+  sharedMarkets.set(vehicleType, market);
+  return market;
+}
+
+function matchRecentApproval(now: Date): SQL {
+  return gt(listings.approvedAt, addDays(now, -MAX_AGE_DAYS));
 }

@@ -31,7 +31,9 @@ const offers = fc.record({
 
 function estimatePrice(comparables: Comparable[], facts = {}) {
   return fitMarket(comparables)
-    .createModelEstimator('model-0')
+    .createModelEstimator(
+      comparables.filter(({modelId}) => modelId === 'model-0'),
+    )
     .estimatePrice({...VEHICLE, ...facts});
 }
 

@@ -4,7 +4,9 @@ import {
   authenticateRequest,
   type AuthenticatedUser,
 } from '../accounts/authenticateRequest.js';
+import {lockAccount} from '../accounts/lockAccount.js';
 import type {AppContext} from '../context.js';
+import {isDatabaseUnavailable} from '../db/databaseErrors.js';
 import {ApiError} from './ApiError.js';
 import type {Route} from './defineRoute.js';
 import {JsonPayload} from './JsonPayload.js';
@@ -38,15 +40,19 @@ export function mountRoute(
     }
     const body = route.body && parseInput(route.body, request.body ?? {});
 
-    const result = await route.handler({
-      context,
-      user,
-      params: params?.data,
-      query,
-      body,
-      request,
-      response,
-    });
+    const result = await route
+      .handler({
+        context,
+        user,
+        params: params?.data,
+        query,
+        body,
+        request,
+        response,
+      })
+      .catch((error: unknown) =>
+        rethrowHandlerError(context, route, user, error),
+      );
 
     if (route.access === 'editor' && route.method !== 'get') {
       context.responseCache.clear();
@@ -62,6 +68,19 @@ export function mountRoute(
       response.status(204).end();
     }
   });
+}
+
+/** A write that failed because its account was deleted meanwhile becomes a 401. */
+async function rethrowHandlerError(
+  context: AppContext,
+  route: Route,
+  user: AuthenticatedUser | null,
+  error: unknown,
+): Promise<never> {
+  if (user && route.method !== 'get' && !isDatabaseUnavailable(error)) {
+    await lockAccount(context.db, user.id);
+  }
+  throw error;
 }
 
 async function authorizeRequest(

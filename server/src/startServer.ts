@@ -1,12 +1,10 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import type {Express} from 'express';
 import type {AppContext} from './context.js';
+import {createHttpServer} from './http/createHttpServer.js';
 
 const DRAIN_TIMEOUT_MS = 10_000;
-
-/** Longer than the 60 s idle timeout of common reverse proxies. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -16,10 +14,10 @@ export interface RunningServer {
 
 export async function startServer(
   context: AppContext,
-  app: RequestListener,
+  app: Express,
   address: {host: string; port: number},
 ): Promise<RunningServer> {
-  const server = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
+  const server = createHttpServer(app);
   await once(server.listen(address), 'listening').catch(
     (error: NodeJS.ErrnoException) => {
       throw new Error(

@@ -20,19 +20,13 @@ const getCache = memoizeByContext(
     }),
 );
 
-/**
- * Reuses a model's response until the catalogue changes. The revision is read at most
- * once a second, so an edit in another process is visible after that time.
- */
+/** Reuses a model's response until the catalogue changes. */
 export async function loadCachedModelDetail(
   context: AppContext,
   modelId: string,
 ): Promise<JsonPayload<ModelDetail>> {
-  const revision = await context.responseCache.getOrLoad(
-    'catalogue-revision',
-    () => loadCatalogueRevision(context),
-  );
-  return getCache(context).forceFetch(`${revision.body}:${modelId}`, {
+  const revision = await loadCatalogueRevision(context);
+  return getCache(context).forceFetch(`${revision}:${modelId}`, {
     context: {modelId},
   });
 }

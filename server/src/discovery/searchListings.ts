@@ -8,15 +8,16 @@ import {
   type SQL,
 } from 'drizzle-orm';
 import type {AppContext} from '../context.js';
+import type {Database} from '../db/database.js';
 import {matchOptional} from '../db/matchOptional.js';
 import {getCustomNameVector, listings} from '../db/schema/listings.js';
 import {matchTextQuery, toTextQuery} from '../db/textSearch.js';
-import {
-  listingSummaryFields,
-  matchLiveListings,
-  toListingSummary,
-} from '../listings/listingQueries.js';
+import {matchLiveListings} from '../listings/listingQueries.js';
 import type {ListingSummary} from '../listings/listingSchemas.js';
+import {
+  loadListingSummaries,
+  unnamedListingFields,
+} from '../listings/loadListingSummaries.js';
 import {memoizeByContext} from '../memoizeByContext.js';
 
 const MAX_LISTING_COUNT = 6;
@@ -35,83 +36,81 @@ interface ListingSearch {
 
 export async function searchListings(
   context: AppContext,
-  search: ListingSearch,
-): Promise<ListingSummary[]> {
-  const localListings = search.city ? await findListings(context, search) : [];
-  if (localListings.length === MAX_LISTING_COUNT) {
-    return localListings;
-  }
-  const otherListings = (
-    await findListings(context, {...search, city: undefined})
-  ).filter(listing => listing.city !== search.city);
-  return [...localListings, ...otherListings].slice(0, MAX_LISTING_COUNT);
-}
-
-async function findListings(
-  context: AppContext,
   {modelIds, customNameWords, year, city}: ListingSearch,
 ): Promise<ListingSummary[]> {
   const now = context.clock.now();
-  const textQuery = toTextQuery(customNameWords);
   const rows = await getStatement(context).execute({
     modelIds,
-    textQuery,
+    textQuery: toTextQuery(customNameWords),
     year,
     city,
     now,
   });
-  return rows.map(row => toListingSummary(row, now));
+  return loadListingSummaries(context, rows, now);
 }
 
-const getStatement = memoizeByContext(({db}) => {
-  const isLive = matchLiveListings(sql.placeholder('now'));
-  // One short index scan for each model avoids sorting all of their listings.
-  const idsOfModel = db
-    .select({id: listings.id})
+const getStatement = memoizeByContext(({db}) =>
+  db
+    .select(unnamedListingFields)
+    .from(listings)
+    .where(
+      sql`${listings.id} = ANY (ARRAY (
+        ${selectIdsByModel(db, matchCity(listings.city))}
+        UNION ALL ${selectIdsByModel(db)}
+        UNION ALL ${selectIdsByCustomName(db)}))`,
+    )
+    .orderBy(
+      desc(matchCity(listings.city)),
+      isNotNull(listings.modelId),
+      desc(listings.postedAt),
+    )
+    .limit(MAX_LISTING_COUNT)
+    .prepare('search_listings'),
+);
+
+/** One short index scan for each model avoids sorting all of their listings. */
+function selectIdsByModel(db: Database, condition?: SQL): SQL {
+  const newestOfModel = db
+    .select({id: listings.id, postedAt: listings.postedAt})
     .from(listings)
     .where(
       and(
-        isLive,
-        matchCityAndYear(listings),
+        matchLiveListings(sql.placeholder('now')),
         eq(listings.modelId, sql`matched_model_id`),
+        matchOptional(listings.year, eq, 'year'),
+        condition,
       ),
     )
     .orderBy(desc(listings.postedAt))
     .limit(MAX_LISTING_COUNT);
+  return sql`(SELECT newest.id
+    FROM unnest(${sql.placeholder('modelIds')}::uuid[]) AS matched_model_id, LATERAL ${newestOfModel} AS newest
+    ORDER BY newest.posted_at DESC LIMIT ${MAX_LISTING_COUNT})`;
+}
+
+function selectIdsByCustomName(db: Database) {
   const {id, city, year, postedAt} = listings;
-  const customNameMatches = db
+  const matches = db
     .select({id, city, year, postedAt})
     .from(listings)
     .where(
       and(
-        isLive,
+        matchLiveListings(sql.placeholder('now')),
         isNotNull(listings.customModelName),
         matchTextQuery(getCustomNameVector(listings), 'textQuery'),
       ),
     )
     .limit(MAX_CUSTOM_NAME_MATCH_COUNT)
     .as('matches');
-  const idsOfCustomName = db
-    .select({id: customNameMatches.id})
-    .from(customNameMatches)
-    .where(matchCityAndYear(customNameMatches))
-    .orderBy(desc(customNameMatches.postedAt))
-    .limit(MAX_LISTING_COUNT);
-  const isCandidate = sql`${listings.id} = ANY (ARRAY (
-    SELECT newest.id FROM unnest(${sql.placeholder('modelIds')}::uuid[]) AS matched_model_id, LATERAL ${idsOfModel} AS newest
-    UNION ALL ${idsOfCustomName}))`;
   return db
-    .select(listingSummaryFields)
-    .from(listings)
-    .where(isCandidate)
-    .orderBy(isNotNull(listings.modelId), desc(listings.postedAt))
-    .limit(MAX_LISTING_COUNT)
-    .prepare('search_listings');
-});
+    .select({id: matches.id})
+    .from(matches)
+    .where(matchOptional(matches.year, eq, 'year'))
+    .orderBy(desc(matchCity(matches.city)), desc(matches.postedAt))
+    .limit(MAX_LISTING_COUNT);
+}
 
-function matchCityAndYear({
-  city,
-  year,
-}: Record<'city' | 'year', Column>): SQL | undefined {
-  return and(matchOptional(city, eq, 'city'), matchOptional(year, eq, 'year'));
+/** Null, and so true of no row, for a search without a city. */
+function matchCity(city: Column): SQL {
+  return sql`(${city} = ${sql.placeholder('city')})`;
 }

@@ -3,8 +3,9 @@ import type {Database} from '../db/database.js';
 import {matchOptional} from '../db/matchOptional.js';
 import {listings} from '../db/schema/listings.js';
 import {memoizeByContext} from '../memoizeByContext.js';
-import {listingSummaryFields, matchLiveListings} from './listingQueries.js';
+import {matchLiveListings} from './listingQueries.js';
 import type {ListingSort} from './listingSchemas.js';
+import {unnamedListingFields} from './loadListingSummaries.js';
 
 export const SORT_ORDERS = {
   newest: {keyName: 'postedAt', keyType: 'timestamptz', isDescending: true},
@@ -30,7 +31,7 @@ function prepareBrowseStatement(db: Database, sort: ListingSort) {
     sql`(${sql.placeholder('cursorKey')}::${sql.raw(keyType)}, ${cursorId})`,
   );
   return db
-    .select(listingSummaryFields)
+    .select(unnamedListingFields)
     .from(listings)
     .where(
       and(

@@ -5,13 +5,11 @@ import {listings} from '../db/schema/listings.js';
 import {getListingStatus} from './listingLifecycle.js';
 import type {ListingSummary} from './listingSchemas.js';
 
-/** Needs no join: `db.select(listingSummaryFields).from(listings)`. */
-export const listingSummaryFields = {
+/** The fields of a summary that the listing's own row holds. */
+export const listingCardFields = {
   id: listings.id,
   vehicleType: listings.vehicleType,
   modelId: listings.modelId,
-  brandName: sql<string>`coalesce((SELECT ${brands.name} FROM ${brands} WHERE ${brands.id} = ${listings.brandId}), ${listings.customBrandName})`,
-  modelName: sql<string>`coalesce((SELECT ${models.name} FROM ${models} WHERE ${models.id} = ${listings.modelId}), ${listings.customModelName})`,
   year: listings.year,
   fuel: listings.fuel,
   transmission: listings.transmission,
@@ -25,6 +23,13 @@ export const listingSummaryFields = {
   status: listings.status,
   postedAt: listings.postedAt,
   expiresAt: listings.expiresAt,
+};
+
+/** Needs no join: `db.select(listingSummaryFields).from(listings)`. */
+export const listingSummaryFields = {
+  ...listingCardFields,
+  brandName: sql<string>`coalesce((SELECT ${brands.name} FROM ${brands} WHERE ${brands.id} = ${listings.brandId}), ${listings.customBrandName})`,
+  modelName: sql<string>`coalesce((SELECT ${models.name} FROM ${models} WHERE ${models.id} = ${listings.modelId}), ${listings.customModelName})`,
 };
 
 export type ListingSummaryRow = SelectResultFields<typeof listingSummaryFields>;

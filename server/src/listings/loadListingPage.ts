@@ -17,8 +17,11 @@ import {
   type Page,
 } from '../http/pagination.js';
 import {getBrowseStatements, SORT_ORDERS} from './browseStatements.js';
-import {toListingSummary, type ListingSummaryRow} from './listingQueries.js';
 import {listingSortSchema, type ListingSummary} from './listingSchemas.js';
+import {
+  loadListingSummaries,
+  type UnnamedListingRow,
+} from './loadListingSummaries.js';
 
 export const listingQuerySchema = pageQuerySchema.extend({
   vehicleType: vehicleTypeSchema.optional(),
@@ -41,7 +44,7 @@ export async function loadListingPage(
 ): Promise<Page<ListingSummary>> {
   const now = context.clock.now();
   const {keyName, isDescending} = SORT_ORDERS[query.sort];
-  const getSortKey = (row: ListingSummaryRow): number => Number(row[keyName]);
+  const getSortKey = (row: UnnamedListingRow): number => Number(row[keyName]);
   const cursor = decodeCursor(query.cursor);
   const parameters = {
     city: query.city,
@@ -78,10 +81,11 @@ export async function loadListingPage(
       getSortKey(first) - getSortKey(second) || (first.id < second.id ? -1 : 1);
     return isDescending ? -order : order;
   });
-  return createPage(
+  const page = createPage(
     rows,
     query.limit,
-    row => toListingSummary(row, now),
+    row => row,
     row => ({sortKey: getSortKey(row), id: row.id}),
   );
+  return {...page, items: await loadListingSummaries(context, page.items, now)};
 }

@@ -80,6 +80,18 @@ test('finds a listing by the model name that its seller typed', async () => {
   ]);
 });
 
+test('ranks a typed model name in the given city above a newer one elsewhere', async () => {
+  const typedName = {customBrandName: 'Premier', customModelName: 'Padmini'};
+  const postedAt = addDays(server.clock.now(), -5);
+  await createListing(server, {...typedName, city: 'mumbai', postedAt});
+  await createListing(server, {...typedName, city: 'pune'});
+
+  expect((await fetchResults('padmini', 'mumbai')).listings).toMatchObject([
+    {city: 'mumbai'},
+    {city: 'pune'},
+  ]);
+});
+
 test('finds an article by words of its title, the last one incomplete', async () => {
   const {id} = await createArticle(server, {title: 'Driving in winter fog'});
   await createArticle(server, {title: 'Winter tyres'});
@@ -103,6 +115,8 @@ test('finds a model under the new name of its brand', async () => {
     .update(brands)
     .set({name: 'Vinfast', version: 2})
     .where(eq(brands.id, brandId));
+  // The one-second cache expires.
+  server.context.responseCache.clear();
 
   expect((await fetchResults('vinfast')).models).toMatchObject([{id}]);
 });

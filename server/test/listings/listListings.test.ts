@@ -1,5 +1,7 @@
+import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {DAY_MS} from '../../src/calendar.js';
+import {models} from '../../src/db/schema/catalogue.js';
 import {createModel} from '../factories/catalogue.js';
 import {createListing} from '../factories/listings.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
@@ -38,6 +40,35 @@ test('names the brand and model of a listing', async () => {
       coverUrl: listing.photoUrls[0],
       photoCount: 1,
     },
+  ]);
+});
+
+test('shows the new name of a model in the next request', async () => {
+  const model = await createModel(server, {name: 'Swift'});
+  await createListing(server, {modelId: model.id});
+  await fetchIds({});
+
+  await server.db
+    .update(models)
+    .set({name: 'Dzire'})
+    .where(eq(models.id, model.id));
+
+  const response = await server.guest.get('/listings');
+  expect(response.body.items).toMatchObject([{modelName: 'Dzire'}]);
+});
+
+test('shows the names that a seller typed', async () => {
+  await createListing(server, {
+    brandId: null,
+    modelId: null,
+    customBrandName: 'Premier',
+    customModelName: 'Padmini',
+  });
+
+  const response = await server.guest.get('/listings');
+
+  expect(response.body.items).toMatchObject([
+    {brandName: 'Premier', modelName: 'Padmini'},
   ]);
 });
 

@@ -1,11 +1,14 @@
 import {DrizzleQueryError} from 'drizzle-orm';
-import {pino, type DestinationStream, type Logger} from 'pino';
+import {destination, pino, type DestinationStream, type Logger} from 'pino';
+
+/** One write for each request would cost more than its query. pino flushes on exit. */
+const BUFFER_OPTIONS = {sync: false, minLength: 4096, periodicFlush: 250};
 
 export function createLogger(
   level: string,
-  destination?: DestinationStream,
+  stream: DestinationStream = destination(BUFFER_OPTIONS),
 ): Logger {
-  return pino({level, serializers: {error: serializeError}}, destination);
+  return pino({level, serializers: {error: serializeError}}, stream);
 }
 
 /**

@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {connectToDatabase} from '../src/db/connectToDatabase.js';
 import {openEventStream} from '../test/events/openEventStream.js';
 import {createMessageBody} from '../test/factories/enquiries.js';
 import {createDeployment} from './support/createDeployment.js';
@@ -33,6 +34,37 @@ test.each(['fast', 'immediate'] as const)(
     expect(await sendRequests()).toEqual([200, 200, 200, 201]);
   },
 );
+
+test('a request gets 503 while PostgreSQL hangs, and the next one succeeds after it', async () => {
+  const {postgres, server} = await startMarketplace();
+  // Fills the pool, so that no request can open a connection to a new backend.
+  await Promise.all(
+    Array.from({length: 100}, () => server.guest.get('/listings')),
+  );
+  const resumeBackends = await postgres.suspendBackends();
+
+  await server.guest.get('/listings').expect(503);
+
+  resumeBackends();
+  await server.guest.get('/listings').expect(200);
+});
+
+test('a write that waits for a lock gets 503, and its retry is stored once', async () => {
+  const {postgres, buyer, messagesPath} = await startMarketplace();
+  const body = createMessageBody();
+  const lockHolder = await connectToDatabase(postgres.databaseUrl);
+  await lockHolder.query('BEGIN; LOCK messages');
+
+  await buyer.client.post(messagesPath).send(body).expect(503);
+  await lockHolder.end();
+  await buyer.client.post(messagesPath).send(body).expect(201);
+
+  expect(
+    await postgres.queryRows(
+      `SELECT FROM messages WHERE id = '${body.messageId}'`,
+    ),
+  ).toHaveLength(1);
+});
 
 test('writes in flight during a PostgreSQL crash get 201 or 503', async () => {
   const {postgres, buyer, messagesPath} = await startMarketplace();

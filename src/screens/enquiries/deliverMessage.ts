@@ -56,7 +56,7 @@ function startEnquiry(
         {
           endpointName: 'lookUpEnquiry',
           arg: subjectIds,
-          value: {enquiryId: enquiry.id, subject: enquiry},
+          value: {enquiryId: enquiry.id, subject: enquiry, messagePage: null},
         },
       ]),
     );

@@ -36,7 +36,9 @@ export function useConversation(
   });
 
   if (enquiryId) {
-    return {...page, data: page.data && toConversation(page.data)};
+    // The lookup carries the first page, which saves waiting for a second request.
+    const messagePage = page.data ?? lookup.data?.messagePage ?? undefined;
+    return {...page, data: messagePage && toConversation(messagePage)};
   }
   return {
     ...lookup,

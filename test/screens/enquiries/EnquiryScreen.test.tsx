@@ -56,6 +56,22 @@ test("opens the user's existing enquiry on a listing", async () => {
   expect(await screen.findByText('Come and see it on Saturday.')).toBeVisible();
 });
 
+test('shows the messages of the lookup without a second response', async () => {
+  const api = await startFakeApi({
+    'GET /enquiries/lookup': {
+      enquiryId: 'swift-enquiry',
+      subject: buildEnquiry(),
+      messagePage: buildMessagePage(),
+    },
+    [MESSAGES_ROUTE]: () => new Promise(() => {}),
+  });
+  const device = createSignedInDevice();
+
+  await renderApp({api, path: 'enquiry?listingId=swift-listing', device});
+
+  expect(await screen.findByText('Come and see it on Saturday.')).toBeVisible();
+});
+
 test('explains why a sold listing takes no enquiry', async () => {
   await openListingEnquiry(createErrorResponse(409, 'LISTING_UNAVAILABLE'));
 

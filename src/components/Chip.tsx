@@ -14,6 +14,8 @@ interface ChipProps {
   hasDropdownArrow?: boolean;
   /** Adds a clear button while the chip is selected. */
   onClear?: () => void;
+  /** Takes a share of its row's free width, in place of fixed padding. */
+  isStretched?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   hasDropdownArrow = false,
   onClear,
+  isStretched = false,
   role = 'button',
 }: ChipProps) {
   const {t} = useTranslation();
@@ -35,7 +38,7 @@ export function Chip({
       : {'aria-checked': isSelected};
 
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, isStretched && styles.stretchedChip]}>
       <Touchable
         role={role}
         aria-label={label}
@@ -45,6 +48,7 @@ export function Chip({
         <View
           style={[
             styles.pill,
+            isStretched && styles.stretchedPill,
             isSelected && styles.selectedPill,
             isClearable && styles.clearablePill,
           ]}>
@@ -75,6 +79,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {maxWidth: 280},
+  stretchedChip: {flexGrow: 1},
   target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   pill: {
     flexDirection: 'row',
@@ -87,6 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
+  stretchedPill: {paddingHorizontal: 8},
   selectedPill: {backgroundColor: colors.accent},
   clearablePill: {paddingRight: 36},
   label: {flexShrink: 1},

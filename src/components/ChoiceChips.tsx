@@ -25,6 +25,7 @@ export function ChoiceChips<Value extends OptionValue>({
           <Chip
             key={option.value}
             role="radio"
+            isStretched
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
@@ -39,7 +40,7 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
+    columnGap: 6,
     marginVertical: -4,
   },
 });

@@ -50,7 +50,7 @@ export const sell = {
   changeDetails: 'Change details',
   publish: 'Publish',
   verifyAndPublish: 'Verify and publish',
-  offline: "You're offline. Your draft is safe; publish when you're back.",
+  offline: 'Your draft is safe. Go online to publish it.',
   contact: {
     chatOnly: {label: 'Chat only', hint: 'Your number stays private.'},
     chatAndCall: {
@@ -125,8 +125,8 @@ export const sell = {
     signedOut: 'See your listings, their views and enquiries from buyers.',
     offline: 'Connect to the internet to manage your listings.',
     note: {
-      pending: "In review. We'll send you an SMS once it is checked.",
-      expired: 'Hidden from buyers. Renew it for another 60 days.',
+      pending: "In review. We'll text you once it is checked.",
+      expired: 'Hidden from buyers. Renew it for 60 days.',
     },
     views_one: '{{value}} view',
     views_other: '{{value}} views',

@@ -53,7 +53,7 @@ export const sell: Translation<typeof english> = {
   changeDetails: 'जानकारी बदलें',
   publish: 'पोस्ट करें',
   verifyAndPublish: 'वेरिफ़ाई करके पोस्ट करें',
-  offline: 'आप ऑफ़लाइन हैं। ड्राफ़्ट सुरक्षित है; इंटरनेट आने पर पोस्ट करें।',
+  offline: 'ड्राफ़्ट सुरक्षित है; इंटरनेट आने पर पोस्ट करें।',
   contact: {
     chatOnly: {label: 'सिर्फ़ चैट', hint: 'आपका नंबर किसी को नहीं दिखेगा।'},
     chatAndCall: {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {FactTile} from '../../../components/FactTile';
 import {formatIndianNumber} from '../../../domain/formatIndianNumber';
@@ -10,10 +10,14 @@ import type {ListingProps} from './ListingProps';
 import {ListingStatusNotice} from './ListingStatusNotice';
 
 const FACT_GAP = 6;
+/** At normal text size, both pairs fit on one row of a 7-inch tablet's detail pane. */
+const FIRST_PAIR_MIN_WIDTH = 134;
+const SECOND_PAIR_MIN_WIDTH = 158;
 
 /** The status, title, price and key facts. */
 export function ListingHeadline({listing}: ListingProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const labels = useListingLabels(listing);
   const isForSale = listing.status !== 'sold' && listing.status !== 'expired';
 
@@ -36,7 +40,11 @@ export function ListingHeadline({listing}: ListingProps) {
         </View>
       </View>
       <View style={styles.facts}>
-        <View style={styles.factPair}>
+        <View
+          style={[
+            styles.factPair,
+            {flexBasis: FIRST_PAIR_MIN_WIDTH * fontScale},
+          ]}>
           <FactTile
             icon="speed"
             value={formatIndianNumber(listing.kmDriven)}
@@ -48,7 +56,11 @@ export function ListingHeadline({listing}: ListingProps) {
             label={t('listings.detail.fuel')}
           />
         </View>
-        <View style={styles.factPair}>
+        <View
+          style={[
+            styles.factPair,
+            {flexBasis: SECOND_PAIR_MIN_WIDTH * fontScale},
+          ]}>
           {' '}
           <FactTile
             icon="settings"
@@ -77,5 +89,5 @@ const styles = StyleSheet.create({
   },
   // The tiles wrap in pairs, so that none is left alone on a row.
   facts: {flexDirection: 'row', flexWrap: 'wrap', gap: FACT_GAP},
-  factPair: {flexGrow: 1, flexDirection: 'row', gap: FACT_GAP},
+  factPair: {flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: FACT_GAP},
 });

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Controller, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {limits} from '../../api/generated/limits';
 import {reportsApi} from '../../api/reportsApi';
@@ -56,7 +56,9 @@ function OpenReportSheet({
       ...getValues(),
       reason: chosenReason,
     });
-    if (!result.error) {
+    if (result.error) {
+      AccessibilityInfo.announceForAccessibility(getErrorMessage(result.error));
+    } else {
       showToast('success', t('reports.sent'));
       onClose();
     }

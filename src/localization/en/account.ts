@@ -21,7 +21,7 @@ export const account = {
     resend: 'Resend code',
     codeResent: 'We sent you a new code',
     verify: 'Verify',
-    numberPrivacy: "Buyers won't see your number unless you allow calls.",
+    numberPrivacy: 'Your number stays hidden unless you allow calls.',
     nameTitle: 'What should we call you?',
     continue: 'Continue',
     requiredTitle: 'Sign in to continue',

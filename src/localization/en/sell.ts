@@ -22,7 +22,7 @@ export const sell = {
     brand: 'Tell us the brand',
     model: 'Tell us the model',
     variant: 'Choose a variant',
-    transmission: 'Choose one',
+    transmission: 'Manual or automatic?',
     year: 'Year must be {{minYear}}–current',
     kmDriven: 'Km must be 0–{{maxKm}}',
     fuel: 'Choose the fuel',

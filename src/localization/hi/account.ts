@@ -24,7 +24,7 @@ export const account: Translation<typeof english> = {
     resend: 'कोड दोबारा भेजें',
     codeResent: 'हमने नया कोड भेज दिया है',
     verify: 'वेरिफ़ाई करें',
-    numberPrivacy: 'कॉल की अनुमति दिए बिना खरीदारों को आपका नंबर नहीं दिखेगा।',
+    numberPrivacy: 'कॉल की अनुमति दिए बिना आपका नंबर छिपा रहेगा।',
     nameTitle: 'हम आपको किस नाम से बुलाएँ?',
     continue: 'आगे बढ़ें',
     requiredTitle: 'आगे बढ़ने के लिए साइन इन करें',

@@ -25,7 +25,7 @@ export const sell: Translation<typeof english> = {
     brand: 'ब्रांड बताएँ',
     model: 'मॉडल बताएँ',
     variant: 'वेरिएंट चुनें',
-    transmission: 'कोई एक चुनें',
+    transmission: 'मैनुअल या ऑटोमैटिक?',
     year: 'साल {{minYear}} से इस साल तक का हो',
     kmDriven: 'किमी 0 से {{maxKm}} तक हों',
     fuel: 'ईंधन चुनें',

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   buildEnquiry,
   buildMessage,
@@ -194,6 +195,19 @@ test('keeps the details of a report that fails', async () => {
 
   expect(await screen.findByText(/went wrong on our side/)).toBeVisible();
   expect(screen.getByDisplayValue('Advance')).toBeVisible();
+});
+
+test('announces the failure of a report', async () => {
+  const {api} = await openThread(buildFraudPage());
+  api.routes['POST /reports'] = createErrorResponse(500, 'INTERNAL_ERROR');
+
+  await sendFraudReport();
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('went wrong on our side'),
+    ),
+  );
 });
 
 test('replaces the composer after a confirmed block', async () => {

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {
   buildModelDetail,
   buildModelSummary,
@@ -116,6 +117,18 @@ test('removes an error once its field is corrected', async () => {
   await waitFor(() =>
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen(),
   );
+});
+
+test('moves from a typed brand to the model name', async () => {
+  await renderDetailsStep();
+  await selectOption('Brand', 'Other');
+  const focusInput = jest.spyOn(TextInput.prototype, 'focus');
+
+  fireEvent(screen.getByLabelText('Brand name'), 'submitEditing');
+
+  expect(focusInput.mock.contexts.at(-1)).toMatchObject({
+    props: {'aria-label': 'Model name'},
+  });
 });
 
 test('groups the digits of a price when the field loses focus', async () => {

@@ -1,3 +1,4 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../../components/SelectField';
 import {TextField} from '../../../components/TextField';
@@ -17,7 +18,7 @@ interface CatalogueFieldProps {
   entries: {id: string; name: string}[] | undefined;
   isDisabled?: boolean;
   /** Takes the name of an unlisted entry. Without it, the field is optional. */
-  nameInput?: {label: string; maxLength: number};
+  nameInput?: Omit<ComponentProps<typeof TextField>, 'value'>;
 }
 
 /** A brand, model or variant dropdown, which stays usable when its entries fail to load. */

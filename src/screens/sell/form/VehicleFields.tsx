@@ -1,5 +1,7 @@
+import {useRef} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import type {Schemas} from '../../../api/apiTypes';
 import {catalogueApi} from '../../../api/catalogueApi';
 import {usedModelsApi} from '../../../api/usedModelsApi';
@@ -27,6 +29,7 @@ export function VehicleFields() {
   const model = useListingField('model');
   const variant = useListingField('variant');
   const transmission = useListingField('transmission');
+  const modelNameRef = useRef<TextInput>(null);
   const brandId = brand.value?.id ?? '';
   const modelId = model.value?.id ?? '';
   const {listBrands, getModel} = catalogueApi.endpoints;
@@ -86,6 +89,9 @@ export function VehicleFields() {
           nameInput={{
             label: t('sell.brandName'),
             maxLength: LISTING_LIMITS.customBrandName.maxLength,
+            returnKeyType: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: () => modelNameRef.current?.focus(),
           }}
         />
         <CatalogueField
@@ -97,6 +103,8 @@ export function VehicleFields() {
           nameInput={{
             label: t('sell.modelName'),
             maxLength: LISTING_LIMITS.customModelName.maxLength,
+            returnKeyType: 'done',
+            ref: modelNameRef,
           }}
         />
       </FieldRow>

@@ -79,7 +79,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {maxWidth: 280},
-  stretchedChip: {flexGrow: 1},
+  stretchedChip: {flexGrow: 1, maxWidth: '50%'},
   target: {minHeight: sizes.touchTarget, justifyContent: 'center'},
   pill: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {TextLink} from '../../components/TextLink';
+import {IconButton} from '../../components/IconButton';
 import {spacing} from '../../theme/metrics';
 
 /** Says that the cards show the prices at the time of saving. */
@@ -16,7 +16,7 @@ export function RefreshFailureNotice({onRetry}: {onRetry: () => void}) {
         style={styles.text}>
         {t('shortlist.refreshFailed')}
       </AppText>
-      <TextLink icon="refresh" label={t('common.retry')} onPress={onRetry} />
+      <IconButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
     </View>
   );
 }

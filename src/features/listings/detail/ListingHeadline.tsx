@@ -9,6 +9,8 @@ import {useListingLabels} from '../useListingLabels';
 import type {ListingProps} from './ListingProps';
 import {ListingStatusNotice} from './ListingStatusNotice';
 
+/** A longer title is set smaller, so that the price stays in view. */
+const LARGE_TITLE_MAX_LENGTH = 50;
 const FACT_GAP = 6;
 /** At normal text size, both pairs fit on one row of a 7-inch tablet's detail pane. */
 const FIRST_PAIR_MIN_WIDTH = 134;
@@ -25,7 +27,7 @@ export function ListingHeadline({listing}: ListingProps) {
     <View style={styles.container}>
       <ListingStatusNotice listing={listing} />
       <View>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={labels.title.length > LARGE_TITLE_MAX_LENGTH ? 'section' : 'title'}>
           {labels.title}
         </AppText>
         <View style={styles.priceRow}>

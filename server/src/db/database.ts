@@ -1,15 +1,8 @@
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from 'pino';
-import {isDatabaseUnavailable} from './databaseErrors.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
-
-/** PostgreSQL cancels a statement after this time, such as one that waits for a lock. */
-const STATEMENT_TIMEOUT_MS = 15_000;
-
-/** The driver gives up after this time, when PostgreSQL does not answer at all. */
-const QUERY_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 2_000;
 
 export type Database = NodePgDatabase & {$client: pg.Pool};
 
@@ -27,8 +20,6 @@ export function openDatabase(
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
     // A generic plan cannot use the partial and filtered listing indexes. JIT and
     // parallel workers take longer to start than a request's query takes to run.
     options:
@@ -53,12 +44,8 @@ export async function runTransaction<Result>(
   const client = await db.$client.connect();
   try {
     const tx = drizzle({client, casing: 'snake_case'});
-    const result = await tx.transaction(() => work(tx));
+    return await tx.transaction(() => work(tx));
+  } finally {
     client.release();
-    return result;
-  } catch (error) {
-    // After a timeout the transaction can still be open, so its connection is closed.
-    client.release(isDatabaseUnavailable(error));
-    throw error;
   }
 }

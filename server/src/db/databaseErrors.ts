@@ -14,7 +14,7 @@ const SOCKET_ERROR_CODES = new Set([
 
 /** node-postgres gives these failures a message but no code. */
 const CONNECTION_ERROR_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Query read timeout)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 /** SQLSTATE classes: connection, insufficient resources, operator intervention. */
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57)/;

@@ -1,3 +1,5 @@
+import {drizzle} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
 import type {AppContext} from '../../src/context.js';
 import {runTransaction} from '../../src/db/database.js';
 import {appSettings} from '../../src/db/schema/appSettings.js';
@@ -39,14 +41,16 @@ export async function loadSampleData(
   printLine('Loading sample data…');
   const models = readSampleModels();
   const photoRegistry = createPhotoRegistry();
-  await runTransaction(db, async tx => {
+  // The transaction is silent while the photos render, so its socket must not time out.
+  const pool = new pg.Pool({...db.$client.options, stream: undefined});
+  await runTransaction(drizzle({client: pool}), async tx => {
     await insertRows({tx, now: clock.now(), models, photoRegistry});
     await photoRegistry.writePhotos(
       mediaStore,
       createProgressPrinter(printLine),
     );
     await writeBrochures(mediaStore, models);
-  });
+  }).finally(() => pool.end());
   await estimateSamplePrices(context, models);
 }
 

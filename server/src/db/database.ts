@@ -1,8 +1,18 @@
+import {Socket} from 'node:net';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+
+/** The pool closes an unused connection after this time, before its socket times out. */
+const IDLE_TIMEOUT_MS = 10_000;
+
+/** PostgreSQL cancels a statement after this time, such as one that waits for a lock. */
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+/** A silent socket is closed after this time, when PostgreSQL does not answer at all. */
+const SOCKET_TIMEOUT_MS = 20_000;
 
 export type Database = NodePgDatabase & {$client: pg.Pool};
 
@@ -20,6 +30,9 @@ export function openDatabase(
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    stream: createSocket,
     // A generic plan cannot use the partial and filtered listing indexes. JIT and
     // parallel workers take longer to start than a request's query takes to run.
     options:
@@ -48,4 +61,10 @@ export async function runTransaction<Result>(
   } finally {
     client.release();
   }
+}
+
+/** pg's `query_timeout` would keep each result in memory until a full garbage collection. */
+function createSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SOCKET_TIMEOUT_MS, () => socket.destroy());
 }

@@ -22,6 +22,8 @@ export async function listenForChanges(
   while (!listener.signal.aborted) {
     const client = new pg.Client({
       ...db.$client.options,
+      // The pool's socket times out in silence, which is normal for a listener.
+      stream: undefined,
       application_name: 'pahiya-events',
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

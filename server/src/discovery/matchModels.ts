@@ -139,12 +139,12 @@ function correctSpelling(index: ModelIdsByTerm, token: string): string {
 
 function scoreToken(index: ModelIdsByTerm, token: string): ScoresByModelId {
   const scores: ScoresByModelId = new Map();
-  for (const [term, modelIds] of index) {
+  for (const term of index.keys()) {
     const score = scoreTerm(token, term);
     if (score === 0) {
       continue;
     }
-    for (const id of modelIds) {
+    for (const id of index.get(term) ?? []) {
       scores.set(id, Math.max(score, scores.get(id) ?? 0));
     }
   }

@@ -10,25 +10,38 @@ export interface ResponseCache {
     key: string,
     loadValue: () => Promise<Value>,
   ): Promise<JsonPayload<Value>>;
+  /** For data that many different responses are built from. */
+  getOrLoadData<Data>(
+    key: string,
+    loadData: () => Promise<Data>,
+  ): Promise<Data>;
   clear(): void;
 }
 
 export function createResponseCache(): ResponseCache {
   // Holding promises lets concurrent callers share one load.
-  const payloads = new LRUCache<string, Promise<JsonPayload<unknown>>>({
+  const entries = new LRUCache<string, Promise<unknown>>({
     max: MAX_ENTRY_COUNT,
     ttl: TTL_MS,
   });
+
+  function getOrLoadData<Data>(
+    key: string,
+    loadData: () => Promise<Data>,
+  ): Promise<Data> {
+    let entry = entries.get(key);
+    if (!entry) {
+      entry = loadData();
+      entries.set(key, entry);
+      entry.catch(() => entries.delete(key));
+    }
+    return entry as Promise<Data>;
+  }
+
   return {
-    getOrLoad(key, loadValue) {
-      let payload = payloads.get(key);
-      if (!payload) {
-        payload = loadValue().then(value => new JsonPayload(value));
-        payloads.set(key, payload);
-        payload.catch(() => payloads.delete(key));
-      }
-      return payload;
-    },
-    clear: () => payloads.clear(),
+    getOrLoad: (key, loadValue) =>
+      getOrLoadData(key, async () => new JsonPayload(await loadValue())),
+    getOrLoadData,
+    clear: () => entries.clear(),
   };
 }

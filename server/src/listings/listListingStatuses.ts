@@ -1,8 +1,9 @@
-import {and, inArray} from 'drizzle-orm';
+import {and, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {listings} from '../db/schema/listings.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {createListParameter, idSchema} from '../http/fieldSchemas.js';
+import {memoizeByContext} from '../memoizeByContext.js';
 import {getListingStatus} from './listingLifecycle.js';
 import {isListingPublic} from './listingQueries.js';
 import {listingSummarySchema} from './listingSchemas.js';
@@ -10,6 +11,25 @@ import {listingSummarySchema} from './listingSchemas.js';
 const statusEntrySchema = listingSummarySchema
   .pick({id: true, status: true, price: true})
   .meta({id: 'ListingStatusEntry'});
+
+const getStatement = memoizeByContext(({db}) =>
+  db
+    .select({
+      id: listings.id,
+      status: listings.status,
+      price: listings.price,
+      expiresAt: listings.expiresAt,
+    })
+    .from(listings)
+    .where(
+      and(
+        sql`${listings.id} = ANY (${sql.placeholder('ids')}::uuid[])`,
+        isListingPublic,
+      ),
+    )
+    .orderBy(listings.id)
+    .prepare('select_listing_statuses'),
+);
 
 export const listListingStatuses = defineRoute({
   operationId: 'listListingStatuses',
@@ -21,16 +41,7 @@ export const listListingStatuses = defineRoute({
   response: z.object({items: z.array(statusEntrySchema)}),
   async handler({context, query}) {
     const now = context.clock.now();
-    const rows = await context.db
-      .select({
-        id: listings.id,
-        status: listings.status,
-        price: listings.price,
-        expiresAt: listings.expiresAt,
-      })
-      .from(listings)
-      .where(and(inArray(listings.id, query.ids), isListingPublic))
-      .orderBy(listings.id);
+    const rows = await getStatement(context).execute({ids: query.ids});
     return {
       items: rows.map(row => ({
         id: row.id,

@@ -1,4 +1,4 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {getIndiaDate} from '../calendar.js';
 import {findCityOrThrow} from '../cities/findCityOrThrow.js';
@@ -8,6 +8,7 @@ import {chargeRules} from '../db/schema/chargeRules.js';
 import {ApiError, assertFound} from '../http/ApiError.js';
 import {defineRoute} from '../http/defineRoute.js';
 import {cityIdSchema, idParamsSchema} from '../http/fieldSchemas.js';
+import {memoizeByContext} from '../memoizeByContext.js';
 import {calculateQuote} from './calculateQuote.js';
 import {priceQuoteSchema, type PriceQuote} from './quoteSchemas.js';
 
@@ -34,12 +35,8 @@ export const getQuote = defineRoute({
     ),
 });
 
-async function loadQuote(
-  {db, clock}: AppContext,
-  variantId: string,
-  query: z.infer<typeof querySchema>,
-): Promise<PriceQuote> {
-  const [variant] = await db
+const getVariantStatement = memoizeByContext(({db}) =>
+  db
     .select({
       status: models.status,
       vehicleType: models.vehicleType,
@@ -51,7 +48,17 @@ async function loadQuote(
     })
     .from(variants)
     .innerJoin(models, eq(models.id, variants.modelId))
-    .where(eq(variants.id, variantId));
+    .where(eq(variants.id, sql.placeholder('variantId')))
+    .prepare('select_quoted_variant'),
+);
+
+async function loadQuote(
+  context: AppContext,
+  variantId: string,
+  query: z.infer<typeof querySchema>,
+): Promise<PriceQuote> {
+  const {db, clock, responseCache} = context;
+  const [variant] = await getVariantStatement(context).execute({variantId});
   assertFound(variant, `Variant ${variantId}`);
   if (variant.status === 'upcoming') {
     throw new ApiError(
@@ -61,11 +68,15 @@ async function loadQuote(
   }
 
   const city = await findCityOrThrow(db, query.city);
-  const rules = await db
-    .select()
-    .from(chargeRules)
-    .where(eq(chargeRules.vehicleType, variant.vehicleType))
-    .orderBy(chargeRules.id);
+  const rules = await responseCache.getOrLoadData(
+    `charge-rules:${variant.vehicleType}`,
+    async () =>
+      db
+        .select()
+        .from(chargeRules)
+        .where(eq(chargeRules.vehicleType, variant.vehicleType))
+        .orderBy(chargeRules.id),
+  );
   const quote = calculateQuote(rules, {
     ...variant,
     stateCode: city.stateCode,

@@ -5,6 +5,7 @@ import {useIsOffline} from './useIsOffline';
 export function useImageFailure(uri: string | null | undefined): {
   hasFailed: boolean;
   handleError: () => void;
+  clearFailure: () => void;
 } {
   const isOffline = useIsOffline();
   // Stores the URI, not a flag, because lists recycle their components.
@@ -19,5 +20,6 @@ export function useImageFailure(uri: string | null | undefined): {
   return {
     hasFailed: Boolean(uri) && uri === failedUri,
     handleError: () => setFailedUri(uri),
+    clearFailure: () => setFailedUri(undefined),
   };
 }

@@ -1,9 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  MessageState,
+  type MessageStateProps,
+} from '../../components/MessageState';
 import {QueryContent} from '../../components/QueryContent';
+import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SkeletonRows} from '../../components/SkeletonRows';
+import {Spinner} from '../../components/Spinner';
 import type {QueryState} from '../../hooks/QueryState';
 import type {Album} from './Album';
 import {PhotoGallery} from './PhotoGallery';
@@ -14,7 +20,7 @@ interface GalleryScreenContentProps<Data> {
   initialIndex?: number;
 }
 
-/** The full-screen gallery of a model or a listing, with its loading and error states. */
+/** The full-screen gallery of a model or a listing, with its loading, empty and error states. */
 export function GalleryScreenContent<Data>({
   query,
   toAlbum,
@@ -22,10 +28,18 @@ export function GalleryScreenContent<Data>({
 }: GalleryScreenContentProps<Data>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  if (query.data !== undefined) {
+  const album = query.data === undefined ? undefined : toAlbum(query.data);
+  const emptyState: MessageStateProps = {
+    icon: 'image-not-supported',
+    title: t('gallery.emptyTitle'),
+    message: t('gallery.emptyMessage'),
+    action: {label: t('gallery.goBack'), onPress: navigation.goBack},
+  };
+
+  if (album && album.photos.length > 0) {
     return (
       <PhotoGallery
-        album={toAlbum(query.data)}
+        album={album}
         initialIndex={initialIndex}
         onClose={navigation.goBack}
       />
@@ -34,12 +48,16 @@ export function GalleryScreenContent<Data>({
   return (
     <Screen>
       <ScreenHeader title={t('gallery.title')} onBack={navigation.goBack} />
+      <QueryOfflineBanner query={query} />
       <QueryContent
         query={query}
-        skeleton={<SkeletonRows photoPosition="top" rowCount={1} />}
-        errorTitle={t('gallery.errorTitle')}>
-        {() => null}
+        skeleton={<Spinner size="large" style={styles.spinner} />}
+        errorTitle={t('gallery.errorTitle')}
+        notFoundState={emptyState}>
+        {() => <MessageState {...emptyState} />}
       </QueryContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({spinner: {flex: 1}});

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View, type ImageProps} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import {useImageFailure} from '../../hooks/useImageFailure';
-import {useMediaUri} from '../../hooks/useMediaUri';
 import type {AlbumPhoto} from './Album';
+import {PagePhoto} from './PagePhoto';
 import {usePagerGestures} from './usePagerGestures';
 
 interface ZoomablePagerProps {
@@ -23,7 +22,6 @@ export function ZoomablePager({
   height,
 }: ZoomablePagerProps) {
   const {t} = useTranslation();
-  const getMediaUri = useMediaUri();
   const {gesture, pagerStyle, zoomStyle} = usePagerGestures({
     pageCount: photos.length,
     index,
@@ -47,19 +45,14 @@ export function ZoomablePager({
                     {left: pageIndex * width, width, height},
                   ]}>
                   <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-                    {/* The carousel's cached size shows until the full-size photo covers it. */}
-                    <PageImage uri={getMediaUri(url, 'hero')} />
-                    {pageIndex === index && (
-                      <PageImage
-                        uri={getMediaUri(url, 'full')}
-                        accessible
-                        aria-label={t('common.photoPosition', {
-                          position: pageIndex + 1,
-                          total: photos.length,
-                        })}
-                        resizeMethod="none"
-                      />
-                    )}
+                    <PagePhoto
+                      url={url}
+                      label={t('common.photoPosition', {
+                        position: pageIndex + 1,
+                        total: photos.length,
+                      })}
+                      isCurrent={pageIndex === index}
+                    />
                   </Animated.View>
                 </View>
               ),
@@ -67,19 +60,6 @@ export function ZoomablePager({
         </Animated.View>
       </View>
     </GestureDetector>
-  );
-}
-
-function PageImage({uri, ...imageProps}: ImageProps & {uri: string}) {
-  const {hasFailed, handleError} = useImageFailure(uri);
-  return hasFailed ? null : (
-    <Image
-      {...imageProps}
-      source={{uri}}
-      resizeMode="contain"
-      onError={handleError}
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 

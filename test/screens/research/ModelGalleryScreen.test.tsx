@@ -1,4 +1,10 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {buildModelDetail} from '../../factories/catalogue';
 import {renderApp} from '../../support/renderApp';
 import {FakeResponse, startFakeApi} from '../../support/startFakeApi';
@@ -37,4 +43,24 @@ test('shares nothing when the download fails', async () => {
     await screen.findByText(/Couldn't share this photo/),
   ).toBeOnTheScreen();
   expect(device.shareSheet.sharedFiles).toEqual([]);
+});
+
+test.each([
+  ['has no photos', {'GET /models/creta': buildModelDetail({photos: []})}],
+  ['was removed', {}],
+])('says that there are no photos if the model %s', async (_title, routes) => {
+  await renderApp({api: await startFakeApi(routes), path: 'm/creta/photos'});
+
+  expect(await screen.findByText('No photos')).toBeOnTheScreen();
+});
+
+test('loads a failed photo again on Retry', async () => {
+  const api = await startFakeApi({'GET /models/creta': buildModelDetail()});
+  await renderApp({api, path: 'm/creta/photos'});
+  await screen.findByLabelText(/^Photo 1 of/);
+  screen.UNSAFE_getAllByType(Image).forEach(image => fireEvent(image, 'error'));
+
+  await userEvent.press(screen.getByRole('button', {name: 'Retry'}));
+
+  expect(screen.getByLabelText(/^Photo 1 of/)).toBeOnTheScreen();
 });

@@ -2,29 +2,35 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Controller, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {limits} from '../../api/generated/limits';
 import {reviewsApi} from '../../api/reviewsApi';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {FormContainer} from '../../components/FormContainer';
 import {OfflineNotice} from '../../components/OfflineNotice';
 import {showToast} from '../../components/showToast';
 import {TextField} from '../../components/TextField';
 import {UnsavedChangesGuard} from '../../components/UnsavedChangesGuard';
+import {ModelIdentity} from '../../features/models/ModelIdentity';
 import {StarField} from '../../features/reviews/StarField';
 import {useRequireSignIn} from '../../features/signIn/useRequireSignIn';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {useIsOffline} from '../../hooks/useIsOffline';
+import {spacing} from '../../theme/metrics';
 
 const {minLength, maxLength} = limits.ReviewInput.text;
 
 interface ReviewFormProps {
   modelId: string;
+  /** Undefined until it has loaded; the form works without it. */
+  model: Schemas['ModelDetail'] | undefined;
   /** Null writes a new review. */
   review: Schemas['Review'] | null;
 }
 
-export function ReviewForm({modelId, review}: ReviewFormProps) {
+export function ReviewForm({modelId, model, review}: ReviewFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -58,12 +64,20 @@ export function ReviewForm({modelId, review}: ReviewFormProps) {
   return (
     <FormContainer
       footer={
-        <Button
-          label={t(review ? 'reviews.save' : 'reviews.post')}
-          isDisabled={isOffline}
-          onPress={handleSubmit(saveReview)}
-        />
+        <View>
+          <OfflineNotice message={t('reviews.offline')} />
+          <Button
+            label={t(review ? 'reviews.save' : 'reviews.post')}
+            isDisabled={isOffline}
+            onPress={handleSubmit(saveReview)}
+          />
+        </View>
       }>
+      {model && (
+        <Card padding={spacing.sm}>
+          <ModelIdentity model={model} />
+        </Card>
+      )}
       <Controller
         control={control}
         name="stars"
@@ -104,7 +118,6 @@ export function ReviewForm({modelId, review}: ReviewFormProps) {
           />
         )}
       />
-      <OfflineNotice message={t('reviews.offline')} />
       <UnsavedChangesGuard
         hasChanges={formState.isDirty && !isSaved}
         title={t('reviews.discardTitle')}

@@ -1,16 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/apiTypes';
+import {catalogueApi} from '../../api/catalogueApi';
 import {reviewsApi} from '../../api/reviewsApi';
 import {QueryContent} from '../../components/QueryContent';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {SkeletonRows} from '../../components/SkeletonRows';
 import {SignedOutState} from '../../features/signIn/SignedOutState';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
 import {useCurrentUser} from '../../hooks/useCurrentUser';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {ReviewForm} from './ReviewForm';
+import {ReviewFormSkeleton} from './ReviewFormSkeleton';
 
 /** Edits the user's review of the model if there is one, and otherwise starts one. */
 export function WriteReviewScreen({
@@ -24,6 +25,10 @@ export function WriteReviewScreen({
     reviewsApi.endpoints.findOwnReview,
     modelId,
     {skip: isGuest, isPersisted: false},
+  );
+  const {data: model} = useCachedQuery(
+    catalogueApi.endpoints.getModel,
+    modelId,
   );
   // Held here, so that a refetch or an expired session cannot unmount the typed text.
   const [initialReview, setInitialReview] = useState<
@@ -47,9 +52,11 @@ export function WriteReviewScreen({
       ) : (
         <QueryContent
           query={{...ownReview, data: initialReview}}
-          skeleton={<SkeletonRows photoPosition="none" rowCount={2} />}
+          skeleton={<ReviewFormSkeleton />}
           errorTitle={t('reviews.formErrorTitle')}>
-          {review => <ReviewForm modelId={modelId} review={review} />}
+          {review => (
+            <ReviewForm modelId={modelId} model={model} review={review} />
+          )}
         </QueryContent>
       )}
     </Screen>

@@ -44,6 +44,12 @@ test('asks a guest to sign in before writing', async () => {
   expect(await screen.findByLabelText('Your mobile number')).toBeOnTheScreen();
 });
 
+test('names the model that is being reviewed', async () => {
+  await openForm({'GET /models/creta': buildModelDetail()});
+
+  expect(await screen.findByText('Creta')).toBeOnTheScreen();
+});
+
 test('posts the stars and the text', async () => {
   const api = await openForm({'POST /models/creta/reviews': ownReview});
 

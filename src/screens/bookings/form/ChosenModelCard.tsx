@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/apiTypes';
-import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {FormField} from '../../../components/FormField';
 import {Icon} from '../../../components/Icon';
-import {MediaPhoto} from '../../../components/MediaPhoto';
-import {radii, spacing} from '../../../theme/metrics';
+import {ModelIdentity} from '../../../features/models/ModelIdentity';
+import {spacing} from '../../../theme/metrics';
 
 interface ChosenModelCardProps {
   model: Schemas['ModelDetail'];
@@ -25,17 +24,7 @@ export function ChosenModelCard({model, error, onPress}: ChosenModelCardProps) {
         accessibilityLabel={`${label}, ${model.brandName} ${model.name}`}
         onPress={onPress}
         style={styles.card}>
-        <MediaPhoto
-          path={model.coverUrl}
-          borderRadius={radii.thumbnail}
-          style={styles.photo}
-        />
-        <View style={styles.text}>
-          <AppText variant="caption" color="textSecondary">
-            {model.brandName}
-          </AppText>
-          <AppText variant="cardTitle">{model.name}</AppText>
-        </View>
+        <ModelIdentity model={model} />
         <Icon name="expand-more" size={20} />
       </Card>
     </FormField>
@@ -44,6 +33,4 @@ export function ChosenModelCard({model, error, onPress}: ChosenModelCardProps) {
 
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: 12},
-  photo: {width: 88},
-  text: {flex: 1},
 });

@@ -1,5 +1,5 @@
 export const search = {
-  placeholder: 'Search cars, bikes and news',
+  placeholder: 'Cars, bikes or news',
   recent: 'Recent',
   clearRecent: 'Clear',
   examples: 'Try searching for',

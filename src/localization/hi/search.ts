@@ -2,7 +2,7 @@ import type {search as english} from '../en/search';
 import type {Translation} from '../Translation';
 
 export const search: Translation<typeof english> = {
-  placeholder: 'कार, बाइक और खबरें खोजें',
+  placeholder: 'कार, बाइक या खबरें',
   recent: 'हाल की खोज',
   clearRecent: 'हटाएँ',
   examples: 'ये खोजकर देखें',

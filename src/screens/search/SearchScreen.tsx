@@ -4,42 +4,40 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {discoveryApi} from '../../api/discoveryApi';
 import {IconButton} from '../../components/IconButton';
 import {KeyboardInsetView} from '../../components/KeyboardInsetView';
-import {QueryContent} from '../../components/QueryContent';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
-import {SkeletonRows} from '../../components/SkeletonRows';
 import {TwoPane} from '../../components/TwoPane';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {useIsCompactList} from '../../hooks/useIsCompactList';
 import {usePaneSelection} from '../../hooks/usePaneSelection';
 import {useSearchResults} from '../../hooks/useSearchResults';
 import type {ScreenProps} from '../../navigation/routeTypes';
 import {searchRecorded} from '../../store/preferencesSlice';
 import {useAppDispatch} from '../../store/storeHooks';
 import {spacing} from '../../theme/metrics';
-import {NoResults} from './NoResults';
 import {RecentSearches} from './RecentSearches';
 import {ResultDetail} from './ResultDetail';
 import {ResultGroups} from './ResultGroups';
 import {listResultKeys} from './resultKeys';
+import {SearchStatus} from './SearchStatus';
 
 /** The server's limit. */
 const MAX_SEARCH_LENGTH = 100;
+const NO_RESULTS = {models: [], listings: [], articles: []};
 
 export function SearchScreen({navigation}: ScreenProps<'Search'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const isCompact = useIsCompactList();
   const [typedText, setTypedText] = useState('');
   const search = useSearchResults(typedText);
   const {searchText} = search;
   const home = useCachedQuery(discoveryApi.endpoints.getHome, undefined);
-  const suggestions = {
-    models: home.data?.trendingModels ?? [],
-    listings: [],
-    articles: [],
-  };
-  const shownResults = searchText ? search.data : suggestions;
-  const resultKeys = shownResults ? listResultKeys(shownResults) : [];
+  const shownResults = searchText
+    ? (search.data ?? NO_RESULTS)
+    : {...NO_RESULTS, models: home.data?.trendingModels ?? []};
+  const resultKeys = listResultKeys(shownResults);
   const {selectedId, openItem} = usePaneSelection(resultKeys, openRoute);
   const selectedKey = resultKeys.find(key => key.id === selectedId);
 
@@ -80,35 +78,21 @@ export function SearchScreen({navigation}: ScreenProps<'Search'>) {
           onChangeText={setTypedText}
           onSubmitEditing={recordSearch}
           maxLength={MAX_SEARCH_LENGTH}
-          placeholder={t('search.placeholder')}
+          placeholder={t(isCompact ? 'common.search' : 'search.placeholder')}
           style={styles.field}
         />
       </View>
       <QueryOfflineBanner query={searchText ? search : home} />
-      {searchText ? (
-        <QueryContent
-          query={search}
-          skeleton={<SkeletonRows />}
-          errorTitle={t('search.errorTitle')}>
-          {results =>
-            resultKeys.length === 0 ? (
-              <NoResults searchText={searchText} />
-            ) : (
-              <ResultGroups
-                key={searchText}
-                results={results}
-                modelsTitle={t('search.groups.models')}
-                selectedId={selectedId}
-                onOpen={openResult}
-              />
-            )
-          }
-        </QueryContent>
+      {searchText && resultKeys.length === 0 ? (
+        <SearchStatus search={search} searchText={searchText} />
       ) : (
         <ResultGroups
-          header={<RecentSearches onSelect={setTypedText} />}
-          results={suggestions}
-          modelsTitle={t('search.trending')}
+          key={searchText}
+          header={!searchText && <RecentSearches onSelect={setTypedText} />}
+          results={shownResults}
+          modelsTitle={t(
+            searchText ? 'search.groups.models' : 'search.trending',
+          )}
           selectedId={selectedId}
           onOpen={openResult}
         />

@@ -9,7 +9,6 @@ import {getScreenOffset, type Camera} from '../../domain/map/camera';
 import type {PinCluster} from '../../domain/map/clusterPins';
 import {TileLabels} from './TileLabels';
 import {TileShapes} from './TileShapes';
-import {OVERDRAW} from './useMapCamera';
 import type {MapFrame} from './useMapFrame';
 
 interface BaseMapProps {
@@ -37,11 +36,16 @@ export function BaseMap({frame, liveCamera, clusters}: BaseMapProps) {
       transform: [{translateX: offset.x}, {translateY: offset.y}, {scale}],
     };
   });
+  // Centred, so that it stays under its pins while a rotation redraws it.
+  const centringStyle = {
+    marginLeft: -frame.size.width / 2,
+    marginTop: -frame.size.height / 2,
+  };
 
   return (
     <Animated.View
       aria-hidden
-      style={[styles.frame, frame.size, transformStyle]}>
+      style={[styles.frame, frame.size, centringStyle, transformStyle]}>
       <TileShapes frame={frame} />
       <TileLabels frame={frame} clusters={clusters} />
     </Animated.View>
@@ -51,8 +55,8 @@ export function BaseMap({frame, liveCamera, clusters}: BaseMapProps) {
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    left: -OVERDRAW,
-    top: -OVERDRAW,
+    left: '50%',
+    top: '50%',
     pointerEvents: 'none',
   },
 });

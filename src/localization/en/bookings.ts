@@ -18,7 +18,7 @@ export const bookings = {
     model: 'Model',
     searchModels: 'Search by brand or model',
     noModels: 'No model on sale matches. Try another name.',
-    modelsErrorTitle: 'Couldn’t load models',
+    modelsErrorTitle: "Couldn't load models",
     dealer: 'Dealer',
     modelFirst: 'Choose a model first',
     cityMessage: 'Where would you like to take the test drive?',
@@ -39,13 +39,13 @@ export const bookings = {
     model: 'Choose a model',
     variant: 'Choose a variant',
     dealer: 'Choose a dealer',
-    dealerBrand: 'This dealer doesn’t sell {{brandName}}. Choose another.',
+    dealerBrand: "This dealer doesn't sell {{brandName}}. Choose another.",
     date: 'Choose a date',
     slot: 'Choose a time',
   },
   rejections: {
     variantId: 'This variant is no longer available. Choose another.',
-    dealerId: 'This dealer can’t take this booking. Choose another.',
+    dealerId: "This dealer can't take this booking. Choose another.",
     date: 'Choose a date from tomorrow to 30 days ahead',
   },
   limit: {
@@ -65,11 +65,11 @@ export const bookings = {
     reminder:
       'Carry your driving licence. You can cancel until the day before.',
     tokenLost:
-      'We couldn’t save this booking on your phone. Sign in with the same number to see or cancel it.',
+      "We couldn't save this booking on your phone. Sign in with the same number to see or cancel it.",
     openMyBookings: 'View my bookings',
   },
   list: {
-    errorTitle: 'Couldn’t load your bookings',
+    errorTitle: "Couldn't load your bookings",
     emptyTitle: 'No test drives yet',
     emptyMessage: 'Try a car or bike at a showroom near you before you decide.',
     signIn: 'Sign in to see all bookings on your number',
@@ -77,7 +77,7 @@ export const bookings = {
   },
   cancellation: {
     title: 'Cancel this test drive?',
-    message: 'We’ll tell {{dealerName}} that you won’t come on {{date}}.',
+    message: "We'll tell {{dealerName}} that you won't come on {{date}}.",
     confirm: 'Cancel booking',
     keep: 'Keep it',
     done: 'Test drive cancelled',

@@ -74,10 +74,11 @@ export function DealerMap({
       : undefined;
   }
 
+  const isListFailed = !dealers.data && dealers.error !== undefined;
   // A tablet's list pane shows the list's states, and the banner explains being offline.
   const notice =
     (isTwoPane ? undefined : getListNotice()) ??
-    (pinsQuery.error && !isOffline
+    (pinsQuery.error && !isOffline && !isListFailed
       ? createErrorNotice(pinsQuery.error)
       : undefined);
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {addDays, getIndiaDate} from '../../../src/domain/indiaCalendar';
 import {buildDealer, buildDealerPage} from '../../factories/dealers';
 import {pressRadio} from '../../support/bookingForm';
@@ -67,6 +67,17 @@ test('limits the date picker to tomorrow and the 29 days after it', async () => 
     minimumDate: addDays(getIndiaDate(), 1),
     maximumDate: addDays(getIndiaDate(), 30),
   });
+});
+
+test('closes the date picker when a deep link arrives', async () => {
+  const {device} = await openForm();
+  await pressButton('Date');
+
+  act(() => device.appLinks.emitUrl('pahiya://emi'));
+
+  expect(
+    screen.queryByTestId('date-picker', {includeHiddenElements: true}),
+  ).not.toBeOnTheScreen();
 });
 
 test('asks before discarding a changed form', async () => {

@@ -42,7 +42,7 @@ test('shows an error, not an empty list, when loading fails', async () => {
   await openMyBookings(createErrorResponse(500, 'INTERNAL_ERROR'));
 
   expect(
-    await screen.findByText('Couldn’t load your bookings'),
+    await screen.findByText("Couldn't load your bookings"),
   ).toBeOnTheScreen();
 });
 

@@ -23,7 +23,7 @@ test("says when the prefilled dealer does not sell the model's brand", async () 
     routes: {'GET /dealers/gulmohar': buildDealer({brandIds: ['tata']})},
   });
 
-  expect(await screen.findByText(/doesn’t sell Hyundai/)).toBeOnTheScreen();
+  expect(await screen.findByText(/doesn't sell Hyundai/)).toBeOnTheScreen();
 });
 
 test("prefills a signed-in user's name and number", async () => {

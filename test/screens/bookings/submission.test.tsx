@@ -30,7 +30,7 @@ test('confirms with a warning if the keychain refuses the token', async () => {
 
   await fillAndSubmit();
 
-  expect(await screen.findByText(/couldn’t save this/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn't save this/)).toBeOnTheScreen();
 });
 
 test('shows a rejection by the server beside its field', async () => {

@@ -76,7 +76,7 @@ test('recovers from a failed load with Retry', async () => {
     'GET /dealers': createErrorResponse(500, 'INTERNAL_ERROR'),
   });
   await openDealers(api);
-  await screen.findByText('Couldn’t load dealers');
+  await screen.findByText("Couldn't load dealers");
   api.routes['GET /dealers'] = buildDealerPage([gulmohar]);
 
   await pressButton('Retry');
@@ -142,6 +142,19 @@ describe('on a tablet', () => {
     expect(
       await screen.findByRole('heading', FIRST_DEALER_HEADING),
     ).toBeOnTheScreen();
+  });
+
+  test('a failure shows once, in the list', async () => {
+    const failure = createErrorResponse(500, 'INTERNAL_ERROR');
+    const api = await startDealersApi({
+      'GET /dealers': failure,
+      'GET /dealers/pins': failure,
+    });
+
+    await openDealers(api);
+
+    await screen.findByRole('heading', {name: "Couldn't load dealers"});
+    expect(screen.getAllByRole('button', {name: 'Retry'})).toHaveLength(1);
   });
 
   test('a closed dealer stays closed', async () => {

@@ -44,7 +44,7 @@ test('sorts the list by exact distance', async () => {
 
 test.each([
   [{status: 'denied'}, /Location is off/],
-  [{status: 'unavailable'}, /couldn’t find your location/],
+  [{status: 'unavailable'}, /couldn't find your location/],
   [{status: 'located', coordinates: LONDON}, /outside India/],
 ])('the location result %j opens the city picker', async (result, reason) => {
   const device = createDeviceWithLocation(result);

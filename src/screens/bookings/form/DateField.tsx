@@ -3,6 +3,7 @@ import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {PickerField} from '../../../components/PickerField';
 import {getBookableDates} from '../../../domain/bookingRules';
+import {useDeepLinkListener} from '../../../hooks/useDeepLinkListener';
 import {useFormat} from '../../../hooks/useFormat';
 import {useServices} from '../../../hooks/useServices';
 import type {BookingFormValues} from './BookingFormValues';
@@ -12,6 +13,7 @@ export function DateField() {
   const {formatWeekdayDate} = useFormat();
   const {DatePicker} = useServices().device;
   const [isOpen, setIsOpen] = useState(false);
+  useDeepLinkListener(() => setIsOpen(false));
   const {field, fieldState} = useController<BookingFormValues, 'date'>({
     name: 'date',
     rules: {required: t('bookings.errors.date')},

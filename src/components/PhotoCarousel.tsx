@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {useContainerWidth} from '../hooks/useContainerWidth';
+import {colors} from '../theme/colors';
 import {PHOTO_ASPECT_RATIO, spacing} from '../theme/metrics';
 import {Badge} from './Badge';
 import {Photo} from './Photo';
@@ -109,7 +110,7 @@ export function PhotoCarousel({
 }
 
 const styles = StyleSheet.create({
-  carousel: {overflow: 'hidden'},
+  carousel: {overflow: 'hidden', backgroundColor: colors.surfaceRaised},
   counter: {
     position: 'absolute',
     right: spacing.md,

@@ -34,6 +34,7 @@ export function SkeletonRows({
             <Skeleton
               width={photoPosition === 'left' ? '42%' : '100%'}
               aspectRatio={PHOTO_ASPECT_RATIO}
+              style={photoPosition === 'left' && styles.thumbnail}
             />
           )}
           <View style={styles.lines}>
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
   },
   card: {gap: 12},
   horizontalCard: {flexDirection: 'row', alignItems: 'center'},
+  thumbnail: {maxWidth: 150},
   lines: {flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.xs},
 });

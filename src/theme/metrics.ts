@@ -15,6 +15,7 @@ export const sizes = {
   chip: 36,
   touchTarget: 44,
   formMaxWidth: 560,
+  detailMaxWidth: 1000,
   twoPaneMinWidth: 600,
 } as const;
 

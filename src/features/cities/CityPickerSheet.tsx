@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {MessageState} from '../../components/MessageState';
 import {OptionRow} from '../../components/OptionRow';
 import {Sheet} from '../../components/Sheet';
 import {SheetSearchField} from '../../components/SheetSearchField';
@@ -69,7 +70,11 @@ function OpenCityPickerSheet({
         ))}
       </View>
       {cities.length === 0 && (
-        <AppText color="textSecondary">{t('home.noCityMatches')}</AppText>
+        <MessageState
+          icon="search-off"
+          title={t('search.noResults.title')}
+          message={t('home.noCityMatches')}
+        />
       )}
     </Sheet>
   );

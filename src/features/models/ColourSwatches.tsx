@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.textSecondary,
   },
-  name: {marginLeft: spacing.xs},
+  // Wraps beside the swatches while that much room is left.
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: 70, marginLeft: spacing.xs},
 });

@@ -72,7 +72,7 @@ export const ModelCard = memo(function ModelCard({
 const styles = StyleSheet.create({
   card: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   photo: {width: '42%'},
-  compactPhoto: {width: '36%'},
+  compactPhoto: {width: '36%', maxWidth: 120},
   text: {flex: 1},
   brandRow: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs},
 });

@@ -6,6 +6,7 @@ import {catalogueApi} from '../../api/catalogueApi';
 import {QueryContent} from '../../components/QueryContent';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useCachedQuery} from '../../hooks/useCachedQuery';
+import {sizes} from '../../theme/metrics';
 import {ModelContent} from './ModelContent';
 import {ModelSkeleton} from './ModelSkeleton';
 
@@ -49,5 +50,10 @@ export function ModelDetail({modelId, onBack}: ModelDetailProps) {
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
+  container: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.detailMaxWidth,
+  },
 });

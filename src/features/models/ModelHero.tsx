@@ -3,15 +3,11 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {PhotoCarousel} from '../../components/PhotoCarousel';
-import {PhotoScrim} from '../../components/PhotoScrim';
 import {useMediaUri} from '../../hooks/useMediaUri';
 import {radii, spacing} from '../../theme/metrics';
 import {ColourSwatches} from './ColourSwatches';
 import {ModelShortcuts} from './ModelShortcuts';
 import {ModelTitle} from './ModelTitle';
-
-/** Lowers the photo, so that the floating buttons end above the vehicle's roof. */
-const PHOTO_OFFSET = spacing.sm;
 
 interface ModelHeroProps {
   model: Schemas['ModelDetail'];
@@ -83,7 +79,7 @@ export function ModelHero({
 
   if (isWide) {
     return (
-      <View style={{paddingTop: topInset}}>
+      <View style={[styles.wideHero, {paddingTop: topInset}]}>
         <View style={styles.columns}>
           <View style={styles.photoColumn}>{carousel}</View>
           <View style={styles.summaryColumn}>
@@ -98,11 +94,8 @@ export function ModelHero({
     );
   }
   return (
-    <View style={{paddingTop: topInset + PHOTO_OFFSET}}>
-      <View>
-        {carousel}
-        <PhotoScrim edge="top" height={spacing.lg} color="background" />
-      </View>
+    <View style={{paddingTop: topInset}}>
+      {carousel}
       {banner}
       <View style={styles.summary}>
         {swatches}
@@ -114,6 +107,7 @@ export function ModelHero({
 }
 
 const styles = StyleSheet.create({
+  wideHero: {gap: spacing.md},
   roundedCarousel: {borderRadius: radii.card},
   columns: {
     flexDirection: 'row',

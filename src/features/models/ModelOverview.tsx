@@ -16,7 +16,7 @@ interface ModelOverviewProps {
 export function ModelOverview({model, isWide}: ModelOverviewProps) {
   const {t} = useTranslation();
   const groupStyle = [styles.group, isWide && styles.columns];
-  const itemStyle = isWide && styles.column;
+  const itemStyle = isWide && styles.half;
   const pointLists = [
     {
       title: t('model.pros'),
@@ -81,6 +81,8 @@ export function ModelOverview({model, isWide}: ModelOverviewProps) {
 const styles = StyleSheet.create({
   group: {gap: spacing.sm},
   columns: {flexDirection: 'row'},
+  // A basis of zero would give a padded card a wider column than its neighbour.
+  half: {flexGrow: 1, flexShrink: 1, flexBasis: '50%'},
   column: {flex: 1},
   point: {flexDirection: 'row', gap: spacing.sm},
 });

@@ -1,8 +1,9 @@
 import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
 import {catalogueApi, type ModelFilters} from '../../api/catalogueApi';
-import {AppText} from '../../components/AppText';
+import {MessageState} from '../../components/MessageState';
 import {QueryContent} from '../../components/QueryContent';
 import {Sheet} from '../../components/Sheet';
 import {SheetSearchField} from '../../components/SheetSearchField';
@@ -39,6 +40,7 @@ export function ModelPickerSheet({
   onSelect,
   onClose,
 }: ModelPickerSheetProps) {
+  const {t} = useTranslation();
   const [typedText, setTypedText] = useState('');
   const popularModels = useCachedList(
     catalogueApi.endpoints.listModels,
@@ -73,7 +75,11 @@ export function ModelPickerSheet({
         {models => (
           <View style={styles.list}>
             {models.length === 0 && (
-              <AppText color="textSecondary">{emptyMessage}</AppText>
+              <MessageState
+                icon="search-off"
+                title={t('search.noResults.title')}
+                message={emptyMessage}
+              />
             )}
             {models.map(model => (
               <ModelCard

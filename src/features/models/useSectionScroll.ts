@@ -40,9 +40,14 @@ export function useSectionScroll<Section>(
     scrollViewRef,
     activeSection,
     isHeaderVisible,
-    onScroll({nativeEvent: {contentOffset}}) {
+    onScroll({nativeEvent: {contentOffset, contentSize, layoutMeasurement}}) {
+      // On a tall screen the page ends before its last section reaches the header.
+      const isAtEnd =
+        contentOffset.y + layoutMeasurement.height + REACHED_TOLERANCE >=
+        contentSize.height;
       const reachedSections = sections.filter(
         section =>
+          isAtEnd ||
           getScrollOffset(section) <= contentOffset.y + REACHED_TOLERANCE,
       );
       setActiveSection(reachedSections.at(-1) ?? sections[0]);

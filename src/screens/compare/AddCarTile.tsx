@@ -22,7 +22,9 @@ export function AddCarTile({part, onPress}: AddCarTileProps) {
       <IconCircle icon="add" />
     </Touchable>
   ) : (
-    <Touchable onPress={onPress} style={compareStyles.cardBottom}>
+    <Touchable
+      onPress={onPress}
+      style={[compareStyles.cardBottom, styles.caption]}>
       <AppText weight="semiBold" color="accent" style={styles.label}>
         {t('compare.addCar')}
       </AppText>
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingTop: spacing.xs,
   },
+  caption: {paddingLeft: spacing.xs},
   label: {textAlign: 'center'},
 });

@@ -12,6 +12,7 @@ export const compareStyles = StyleSheet.create({
     width: '100%',
     maxWidth: 840,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.gutter,
   },
   columns: {flexDirection: 'row', gap: COLUMN_GAP},

@@ -26,7 +26,12 @@ export function RepaymentTable({years}: RepaymentTableProps) {
   return (
     <CollapsibleSection title={t('emi.table.title')}>
       <View aria-hidden style={styles.row}>
-        <AppText variant="caption" color="textSecondary" style={styles.year}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.year}>
           {t('emi.table.year')}
         </AppText>
         {AMOUNT_COLUMNS.map(column => (
@@ -69,9 +74,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 3,
     paddingVertical: spacing.sm,
   },
   yearRow: {borderTopWidth: 1, borderTopColor: colors.surfaceRaised},
-  year: {flex: 1},
-  amount: {flex: 2.3, textAlign: 'right'},
+  year: {width: 30},
+  amount: {flex: 1, textAlign: 'right'},
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/apiTypes';
@@ -42,45 +42,51 @@ export function BrowseSection() {
         onChange={setVehicleType}
         style={styles.segments}
       />
-      <AppText
-        role="heading"
-        variant="label"
-        color="textSecondary"
-        style={styles.label}>
-        {t('home.byBudget')}
-      </AppText>
-      <View style={styles.chips}>
-        {PRICE_BANDS[vehicleType].map(band => (
-          <Chip
-            key={band.id}
-            label={getPriceBandLabel(band)}
-            onPress={() => openResearch({priceBandId: band.id})}
-          />
-        ))}
-      </View>
-      <AppText
-        role="heading"
-        variant="label"
-        color="textSecondary"
-        style={styles.label}>
-        {t('home.byBodyType')}
-      </AppText>
-      <View style={styles.chips}>
-        {BODY_TYPES[vehicleType].map(bodyType => (
-          <Chip
-            key={bodyType}
-            label={t(`vehicle.bodyType.${bodyType}`)}
-            onPress={() => openResearch({bodyType})}
-          />
-        ))}
+      <View style={styles.groups}>
+        <ChipGroup title={t('home.byBudget')}>
+          {PRICE_BANDS[vehicleType].map(band => (
+            <Chip
+              key={band.id}
+              label={getPriceBandLabel(band)}
+              onPress={() => openResearch({priceBandId: band.id})}
+            />
+          ))}
+        </ChipGroup>
+        <ChipGroup title={t('home.byBodyType')}>
+          {BODY_TYPES[vehicleType].map(bodyType => (
+            <Chip
+              key={bodyType}
+              label={t(`vehicle.bodyType.${bodyType}`)}
+              onPress={() => openResearch({bodyType})}
+            />
+          ))}
+        </ChipGroup>
       </View>
     </Card>
+  );
+}
+
+function ChipGroup({title, children}: {title: string; children: ReactNode}) {
+  return (
+    <View style={styles.group}>
+      <AppText
+        role="heading"
+        variant="label"
+        color="textSecondary"
+        style={styles.label}>
+        {title}
+      </AppText>
+      <View style={styles.chips}>{children}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {marginHorizontal: spacing.gutter},
   segments: {maxWidth: sizes.formMaxWidth, backgroundColor: colors.background},
+  // The groups sit side by side where both fit.
+  groups: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter},
+  group: {flexGrow: 1, flexShrink: 1, flexBasis: sizes.formMaxWidth},
   label: {paddingTop: spacing.md, paddingBottom: 2},
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 });

@@ -4,6 +4,8 @@ import {Skeleton} from '../../components/Skeleton';
 import {radii, spacing} from '../../theme/metrics';
 import {HomeShortcuts} from './HomeShortcuts';
 
+const FEATURED_HEIGHT = 270;
+
 export function HomeSkeleton() {
   const {t} = useTranslation();
   return (
@@ -12,8 +14,15 @@ export function HomeSkeleton() {
         accessible
         role="progressbar"
         aria-label={t('common.loading')}
-        style={styles.block}>
-        <Skeleton height={270} borderRadius={radii.card} />
+        style={styles.featured}>
+        {[0, 1, 2].map(index => (
+          <Skeleton
+            key={index}
+            height={FEATURED_HEIGHT}
+            borderRadius={radii.card}
+            style={styles.featuredCard}
+          />
+        ))}
       </View>
       <HomeShortcuts />
       <View style={styles.block}>
@@ -34,6 +43,16 @@ export function HomeSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  // Cards that do not fit wrap to a second row, which is clipped.
+  featured: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    height: FEATURED_HEIGHT,
+    marginHorizontal: spacing.gutter,
+    overflow: 'hidden',
+  },
+  featuredCard: {flexGrow: 1, flexBasis: 260},
   block: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -71,13 +71,7 @@ export function BrochureDetail({modelId, onBack}: BrochureDetailProps) {
       ) : (
         <QueryContent
           query={query}
-          skeleton={
-            <Spinner
-              size="large"
-
-              style={styles.spinner}
-            />
-          }
+          skeleton={<Spinner size="large" style={styles.spinner} />}
           errorTitle={t('library.brochure.failed.title')}
           notFoundState={absentState}>
           {model =>

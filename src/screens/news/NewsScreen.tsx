@@ -8,12 +8,14 @@ import {IconButton} from '../../components/IconButton';
 import {PagedList} from '../../components/PagedList';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {Screen} from '../../components/Screen';
+import {SkeletonRows} from '../../components/SkeletonRows';
 import {TabHeader} from '../../components/TabHeader';
 import {TopTabs} from '../../components/TopTabs';
 import {TwoPane} from '../../components/TwoPane';
 import {ArticleCard} from '../../features/articles/ArticleCard';
 import {ArticleDetail} from '../../features/articles/ArticleDetail';
 import {ArticleHeroCard} from '../../features/articles/ArticleHeroCard';
+import {ArticleSkeleton} from '../../features/articles/ArticleSkeleton';
 import {SaveArticleButton} from '../../features/articles/SaveArticleButton';
 import {useCachedList} from '../../hooks/useCachedList';
 import {useIsCompactList} from '../../hooks/useIsCompactList';
@@ -39,6 +41,7 @@ export function NewsScreen({route, navigation}: TabScreenProps<'News'>) {
     articles.data,
     openArticleRoute,
   );
+  const isLoading = !articles.data && !articles.error;
 
   const list = (
     <>
@@ -87,6 +90,7 @@ export function NewsScreen({route, navigation}: TabScreenProps<'News'>) {
             />
           )
         }
+        skeleton={<SkeletonRows photoPosition={isCompact ? 'none' : 'left'} />}
         errorTitle={t('news.listErrorTitle')}
         emptyState={{
           icon: 'article',
@@ -103,8 +107,10 @@ export function NewsScreen({route, navigation}: TabScreenProps<'News'>) {
       <TwoPane
         list={list}
         detail={
-          selectedId && (
+          selectedId ? (
             <ArticleDetail key={selectedId} articleId={selectedId} />
+          ) : (
+            isLoading && <ArticleSkeleton />
           )
         }
       />

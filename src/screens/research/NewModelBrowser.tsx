@@ -8,6 +8,7 @@ import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {TwoPane} from '../../components/TwoPane';
 import {ModelCard} from '../../features/models/ModelCard';
 import {ModelDetail} from '../../features/models/ModelDetail';
+import {ModelSkeleton} from '../../features/models/ModelSkeleton';
 import {useCachedList} from '../../hooks/useCachedList';
 import {useIsCompactList} from '../../hooks/useIsCompactList';
 import {usePaneSelection} from '../../hooks/usePaneSelection';
@@ -47,6 +48,7 @@ export function NewModelBrowser({
     [navigation],
   );
   const {selectedId, openItem} = usePaneSelection(models.data, openModelRoute);
+  const isLoading = !models.data && !models.error;
 
   return (
     <TwoPane
@@ -85,7 +87,11 @@ export function NewModelBrowser({
         </>
       }
       detail={
-        selectedId && <ModelDetail key={selectedId} modelId={selectedId} />
+        selectedId ? (
+          <ModelDetail key={selectedId} modelId={selectedId} />
+        ) : (
+          isLoading && <ModelSkeleton />
+        )
       }
     />
   );

@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {buildModelDetail, buildVariant} from '../../factories/catalogue';
 import {renderApp} from '../../support/renderApp';
 import {startFakeApi} from '../../support/startFakeApi';
@@ -25,6 +25,20 @@ test('shows the disclaimer', async () => {
   expect(
     screen.getByText('General information only, not advice.'),
   ).toBeOnTheScreen();
+});
+
+test('selects the last tab at the end of the page', async () => {
+  await openModel();
+
+  fireEvent.scroll(screen.getByText("Editor's verdict"), {
+    nativeEvent: {
+      contentOffset: {y: 1040},
+      layoutMeasurement: {height: 960},
+      contentSize: {height: 2000},
+    },
+  });
+
+  expect(screen.getByRole('tab', {name: 'Reviews'})).toBeSelected();
 });
 
 test("moves the carousel to a swatch's photo", async () => {

@@ -1,3 +1,4 @@
+import {pressButton} from '../pressButton';
 import type {SceneContext, Scenes} from '../Scene';
 
 /** The camera's animation, then the tiles' load. */
@@ -28,6 +29,10 @@ export const scenes: Scenes = {
   brands: async context => {
     await openNearby(context);
     await pressButton(context, context.t('dealers.brand'));
+  },
+  'unknown-brand': async context => {
+    await openNearby(context, '?brandId=unknown');
+    await context.page.getByText(context.t('dealers.unknownBrand')).waitFor();
   },
   empty: context => openCity(context, 'Nashik'),
   loading: async context => {
@@ -72,10 +77,14 @@ async function openCity(
   await page.waitForTimeout(MAP_SETTLE_MS);
 }
 
-async function openNearby({page, app}: SceneContext): Promise<void> {
+async function openNearby(
+  {page, app}: SceneContext,
+  query = '',
+): Promise<void> {
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation(ANDHERI);
-  await app.openPath('/dealers');
+  await app.openPath(`/dealers${query}`);
+  await page.waitForTimeout(MAP_SETTLE_MS);
 }
 
 async function openNearestDealer(context: SceneContext): Promise<void> {
@@ -98,8 +107,4 @@ async function showList(context: SceneContext): Promise<void> {
 
 function isPhone({page}: SceneContext): boolean {
   return page.viewportSize()!.width < 600;
-}
-
-function pressButton({page}: SceneContext, name: string): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
 }

@@ -23,6 +23,11 @@ export const scenes: Scenes = {
     await app.openPath('/');
     await page.getByRole('button', {name: t('home.chooseCity')}).click();
   },
+  'city-picker-empty': async ({app, page, t}) => {
+    await app.openPath('/');
+    await page.getByRole('button', {name: t('home.chooseCity')}).click();
+    await page.getByRole('searchbox').fill('qzxw');
+  },
   loading: async ({app}) => {
     await app.stallRequests('/home');
     await app.openPath('/');

@@ -23,6 +23,10 @@ async function fillLibrary(context: SceneContext): Promise<void> {
   for (const savedIndex of [0, 1, 2]) {
     await page.getByLabel(t('news.save.add')).first().click();
     await page.getByLabel(t('news.save.remove')).nth(savedIndex).waitFor();
+    await page
+      .getByLabel(t('news.save.pending'))
+      .first()
+      .waitFor({state: 'detached'});
   }
   await app.goOffline();
   await app.openPath('/library');

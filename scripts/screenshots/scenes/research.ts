@@ -59,6 +59,9 @@ export const scenes: Scenes = {
     await openFirstModel(app, 'vehicleType=car');
     await page.getByText(t('model.verdict')).waitFor();
     await app.scrollDown(9000);
+    // The latest reviews load on scroll and lengthen the page.
+    await page.getByText(t('reports.report')).first().waitFor();
+    await app.scrollDown(9000);
   },
   'model-electric-bike': ({app}) =>
     openFirstModel(app, 'vehicleType=bike&fuel=electric&status=launched'),
@@ -96,9 +99,10 @@ export const scenes: Scenes = {
     await app.failRequests(MODEL_PATH);
     await openFirstModel(app, '', '/photos');
   },
-  'gallery-offline': async ({app, page}) => {
+  'gallery-offline': async ({app, page, t}) => {
+    await app.failRequests(/^\/media\//);
     await openFirstModel(app, '', '/photos');
-    await page.waitForLoadState('networkidle');
+    await page.getByLabel(t('gallery.share')).waitFor();
     await app.goOffline();
   },
 };

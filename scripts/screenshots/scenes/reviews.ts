@@ -64,9 +64,9 @@ export const scenes: Scenes = {
     await app.failRequests(REVIEWS_PATH);
     await openPopularModel(app, '/reviews');
   },
-  offline: async ({app, page}) => {
+  offline: async ({app, page, t}) => {
     await openPopularModel(app, '/reviews');
-    await page.waitForLoadState('networkidle');
+    await page.getByText(t('reports.report')).first().waitFor();
     await app.goOffline();
   },
   form: ({app}) => openForm(app),

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {addDays} from '../../src/calendar.js';
+import {createArticle} from '../factories/articles.js';
 import {inputBuilders, uploadImage, type Editor} from '../factories/staff.js';
 import {createEditor} from '../factories/users.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
@@ -80,6 +81,17 @@ test.each([
   const {body} = await postArticle(editor, {[fieldName]: value});
 
   expect(body.fieldErrors).toHaveProperty(fieldName);
+});
+
+test("an editor gets a stored image's source as a rooted path", async () => {
+  const {id} = await createArticle(server, {
+    bodyHtml: '<p>A</p><img\n  src="media/editorial/a.jpg">',
+  });
+  const {client} = await createEditor(server);
+
+  const {body} = await client.get(`/staff/articles/${id}`);
+
+  expect(body.bodyHtml).toContain('<img src="/media/editorial/a.jpg">');
 });
 
 test.each([

@@ -39,7 +39,7 @@ export const articleResource = defineResource({
         readingMinutes: articles.readingMinutes,
         // The stored relative sources would resolve against the console's path.
         bodyHtml: sql`${articles.bodyHtml}`.mapWith((html: string) =>
-          html.replaceAll('<img src="media/', '<img src="/media/'),
+          html.replace(/<img\s+src="media\//g, '<img src="/media/'),
         ),
         modelIds: articles.modelIds,
         publishedAt: selectInstant(articles.publishedAt),

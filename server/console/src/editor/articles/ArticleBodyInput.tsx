@@ -33,11 +33,13 @@ const styles = {
   '& .RaRichTextInput-editorContent .ProseMirror': {
     minHeight: 380,
     px: 2,
+    overflowX: 'auto',
     fontSize: 15,
     lineHeight: 1.65,
     '&, &:hover, &:focus': {bgcolor: 'white'},
     '& figure': {mx: 0},
     '& img': {display: 'block', width: '100%', borderRadius: 1},
+    '& caption': {mb: 0.5, fontSize: 13, color: 'text.secondary'},
     '& figcaption': {mt: 0.5, fontSize: 13, color: 'text.secondary'},
     '& figcaption:has(> .ProseMirror-trailingBreak:only-child)::before': {
       content: '"Add a caption"',

@@ -22,7 +22,7 @@ export function ArticleInputs() {
     <Box
       sx={{
         display: 'grid',
-        gridTemplateColumns: {md: 'minmax(0, 1fr) 290px'},
+        gridTemplateColumns: {xs: 'minmax(0, 1fr)', md: 'minmax(0, 1fr) 290px'},
         alignItems: 'start',
         columnGap: 2,
       }}>

@@ -1,13 +1,13 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatDate, formatDateTime} from '../../format';
 import {createSelectFilter, searchFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 import {ARTICLE_KIND_LABELS, ARTICLE_STATUS_LABELS} from './articleLabels';
 
-const Column = DataTable.Col<Schemas['StaffArticle']>;
+const Column = ListColumn<Schemas['StaffArticle']>;
 
 export function ArticleList() {
   return (

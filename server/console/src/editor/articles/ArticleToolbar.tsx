@@ -1,5 +1,7 @@
 import FormatBoldIcon from '@mui/icons-material/FormatBold';
 import FormatItalicIcon from '@mui/icons-material/FormatItalic';
+import SubscriptIcon from '@mui/icons-material/Subscript';
+import SuperscriptIcon from '@mui/icons-material/Superscript';
 import {Stack, TextField, ToggleButton, ToggleButtonGroup} from '@mui/material';
 import {useEditorState, type Editor} from '@tiptap/react';
 import {
@@ -11,6 +13,13 @@ import {
 import {PHOTO_MIME_TYPES, uploadPhoto} from '../data/uploads';
 import {UploadButton} from '../forms/UploadButton';
 import {TableMenu} from './TableMenu';
+
+const MARKS = [
+  {name: 'bold', label: 'Bold', Icon: FormatBoldIcon},
+  {name: 'italic', label: 'Italic', Icon: FormatItalicIcon},
+  {name: 'sub', label: 'Subscript', Icon: SubscriptIcon},
+  {name: 'sup', label: 'Superscript', Icon: SuperscriptIcon},
+];
 
 export function ArticleToolbar() {
   // Null until the editor is ready, although its type says otherwise.
@@ -24,8 +33,11 @@ function ToolbarControls({editor}: {editor: Editor}) {
     selector: () => ({
       isHeading2: editor.isActive('heading', {level: 2}),
       isHeading3: editor.isActive('heading', {level: 3}),
-      isBold: editor.isActive('bold'),
-      isItalic: editor.isActive('italic'),
+      activeMarkNames: MARKS.map(mark => mark.name).filter(name =>
+        editor.isActive(name),
+      ),
+      isTable: editor.isActive('table'),
+      caption: editor.getAttributes('table').caption,
       isFigure: editor.isActive('figure'),
       altText: editor.getAttributes('figure').alt,
     }),
@@ -56,20 +68,16 @@ function ToolbarControls({editor}: {editor: Editor}) {
           onClick={() => startCommand().toggleHeading({level: 3}).run()}>
           H3
         </ToggleButton>
-        <ToggleButton
-          value="bold"
-          aria-label="Bold"
-          selected={selection.isBold}
-          onClick={() => startCommand().toggleBold().run()}>
-          <FormatBoldIcon />
-        </ToggleButton>
-        <ToggleButton
-          value="italic"
-          aria-label="Italic"
-          selected={selection.isItalic}
-          onClick={() => startCommand().toggleItalic().run()}>
-          <FormatItalicIcon />
-        </ToggleButton>
+        {MARKS.map(({name, label, Icon}) => (
+          <ToggleButton
+            key={name}
+            value={name}
+            aria-label={label}
+            selected={selection.activeMarkNames.includes(name)}
+            onClick={() => startCommand().toggleMark(name).run()}>
+            <Icon />
+          </ToggleButton>
+        ))}
       </ToggleButtonGroup>
       <ListButtons size="small" />
       <LinkButtons size="small" />
@@ -80,6 +88,17 @@ function ToolbarControls({editor}: {editor: Editor}) {
         accept={PHOTO_MIME_TYPES}
         onFile={insertPhoto}
       />
+      {selection.isTable && (
+        <TextField
+          label="Table caption"
+          value={selection.caption}
+          onChange={event =>
+            editor.commands.updateAttributes('table', {
+              caption: event.target.value,
+            })
+          }
+        />
+      )}
       {selection.isFigure && (
         <TextField
           label="Describe the picture for screen readers"

@@ -1,8 +1,10 @@
+import {Mark} from '@tiptap/core';
 import {TableKit} from '@tiptap/extension-table';
 import StarterKit from '@tiptap/starter-kit';
+import {CaptionedTable} from './CaptionedTable';
 import {Figure} from './Figure';
 
-/** Limited to markup that the server's sanitizer keeps. */
+/** The markup that the server's sanitizer keeps. A save would drop any other. */
 export const articleExtensions = [
   StarterKit.configure({
     code: false,
@@ -12,6 +14,17 @@ export const articleExtensions = [
     // It would store an empty paragraph after a final list or table.
     trailingNode: false,
   }),
-  TableKit,
+  TableKit.configure({table: false}),
+  CaptionedTable,
   Figure,
+  createTagMark('sub'),
+  createTagMark('sup'),
 ];
+
+function createTagMark(tag: string): Mark {
+  return Mark.create({
+    name: tag,
+    parseHTML: () => [{tag}],
+    renderHTML: () => [tag, 0],
+  });
+}

@@ -36,13 +36,9 @@ async function createDealer() {
   return {dealerId: dealer.id, variantId: variantPage.items[0].id, loginPhone};
 }
 
-test('a booking shows as confirmed in the app once its dealer confirms it on a phone', async ({
-  page,
-  app,
-  openConsole,
-}) => {
+/** Books as Kiran Rao at a new dealer. */
+async function createBooking(customerPhone = createRandomPhone()) {
   const {dealerId, variantId, loginPhone} = await createDealer();
-  const customerPhone = createRandomPhone();
   await axios.post(`${process.env.API_URL}/bookings`, {
     id: randomUUID(),
     dealerId,
@@ -52,6 +48,16 @@ test('a booking shows as confirmed in the app once its dealer confirms it on a p
     name: 'Kiran Rao',
     phone: customerPhone,
   });
+  return {loginPhone};
+}
+
+test('a booking shows as confirmed in the app once its dealer confirms it on a phone', async ({
+  page,
+  app,
+  openConsole,
+}) => {
+  const customerPhone = createRandomPhone();
+  const {loginPhone} = await createBooking(customerPhone);
   await app.signIn(customerPhone);
   await app.openPath('/my-bookings');
   await page.getByText('Requested', {exact: true}).waitFor();
@@ -63,6 +69,34 @@ test('a booking shows as confirmed in the app once its dealer confirms it on a p
   await expect(bookingCard.getByText('Confirmed')).toBeVisible();
   await expect(page.getByText('Confirmed', {exact: true})).toBeVisible();
 });
+
+for (const {action, confirmation, result} of [
+  {action: 'Cancel', confirmation: 'Cancel test drive', result: 'cancelled'},
+  {
+    action: 'Mark completed',
+    confirmation: 'Mark completed',
+    result: 'completed',
+  },
+]) {
+  test(`a dealer is told that a booking is ${result}`, async ({
+    openConsole,
+  }) => {
+    const {loginPhone} = await createBooking();
+    const consolePage = await openConsole({phone: loginPhone, viewport});
+    await consolePage.getByRole('button', {name: 'Confirm'}).click();
+    await consolePage.getByText('Confirmed', {exact: true}).waitFor();
+
+    await consolePage.getByRole('button', {name: action}).click();
+    await consolePage
+      .getByRole('dialog')
+      .getByRole('button', {name: confirmation})
+      .click();
+
+    await expect(consolePage.getByRole('alert')).toHaveText(
+      `Kiran Rao’s test drive is ${result}.`,
+    );
+  });
+}
 
 test('a dealer reads an enquiry as plain text and replies', async ({
   openConsole,

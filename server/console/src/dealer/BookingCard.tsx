@@ -19,7 +19,20 @@ const ACTION_LABELS: Record<BookingAction, string> = {
   cancel: 'Cancel',
 };
 
-export function BookingCard({booking}: {booking: Booking}) {
+const RESULT_TEXTS: Record<BookingAction, string> = {
+  confirm: 'is confirmed',
+  complete: 'is completed',
+  cancel: 'is cancelled',
+};
+
+interface BookingCardProps {
+  booking: Booking;
+  /** The list announces the result, because a closed booking moves off screen. */
+  onChanged(announcement: string): void;
+}
+
+export function BookingCard({booking, onChanged}: BookingCardProps) {
+  const customerName = booking.name ?? 'Deleted account';
   const queryClient = useQueryClient();
   const [actionToConfirm, setActionToConfirm] = useState<BookingAction>();
   const {mutate, isPending, variables, error} = useMutation({
@@ -27,9 +40,10 @@ export function BookingCard({booking}: {booking: Booking}) {
       apiClient.POST(`/dealer/bookings/{id}/${action}`, {
         params: {path: {id: booking.id}},
       }),
+    onSuccess: (_data, action) =>
+      onChanged(`${customerName}’s test drive ${RESULT_TEXTS[action]}.`),
     onSettled: () => queryClient.invalidateQueries({queryKey: ['bookings']}),
   });
-  const customerName = booking.name ?? 'Deleted account';
 
   return (
     <Card component="article" aria-label={customerName} sx={{p: 2}}>
@@ -87,6 +101,7 @@ export function BookingCard({booking}: {booking: Booking}) {
           {...(actionToConfirm === 'cancel'
             ? CANCEL_CONFIRMATION
             : COMPLETE_CONFIRMATION)}
+          message={`${customerName}, ${formatDate(booking.date)}. The customer sees the change, and it cannot be undone.`}
           onConfirm={() => mutate(actionToConfirm)}
           onClose={() => setActionToConfirm(undefined)}
         />
@@ -103,13 +118,11 @@ const ACTION_COLORS = {
 
 const CANCEL_CONFIRMATION = {
   title: 'Cancel this test drive?',
-  message: 'The customer sees it as cancelled. This cannot be undone.',
   confirmLabel: 'Cancel test drive',
 };
 
 const COMPLETE_CONFIRMATION = {
   title: 'Has the test drive taken place?',
-  message: 'The customer sees it as completed. This cannot be undone.',
   confirmLabel: 'Mark completed',
   confirmColor: 'primary',
 } as const;

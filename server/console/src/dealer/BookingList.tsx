@@ -1,6 +1,7 @@
 import EventIcon from '@mui/icons-material/Event';
-import {Stack} from '@mui/material';
+import {Snackbar, Stack} from '@mui/material';
 import {useInfiniteQuery} from '@tanstack/react-query';
+import {useState} from 'react';
 import {apiClient, readData} from '../api/apiClient';
 import {EmptyState} from '../components/EmptyState';
 import {QueryContent} from '../components/QueryContent';
@@ -9,6 +10,7 @@ import {LoadMoreButton} from './LoadMoreButton';
 import {pollingOptions} from './pollingOptions';
 
 export function BookingList({dealerId}: {dealerId: string}) {
+  const [announcement, setAnnouncement] = useState<string>();
   const query = useInfiniteQuery({
     ...pollingOptions,
     queryKey: ['bookings', dealerId],
@@ -37,9 +39,21 @@ export function BookingList({dealerId}: {dealerId: string}) {
         ) : (
           <Stack spacing={1.5} sx={{pb: 3}}>
             {bookings.map(booking => (
-              <BookingCard key={booking.id} booking={booking} />
+              <BookingCard
+                key={booking.id}
+                booking={booking}
+                onChanged={setAnnouncement}
+              />
             ))}
             <LoadMoreButton query={query} label="Show more" />
+            <Snackbar
+              key={announcement}
+              open={announcement !== undefined}
+              message={announcement}
+              autoHideDuration={5_000}
+              anchorOrigin={{vertical: 'bottom', horizontal: 'center'}}
+              onClose={() => setAnnouncement(undefined)}
+            />
           </Stack>
         )
       }

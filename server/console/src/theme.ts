@@ -9,6 +9,8 @@ export const colors = {
   border: '#DFE2EE',
 };
 
+export const PHONE_QUERY = '@media (max-width: 599px)';
+
 export const theme = createTheme({
   palette: {
     primary: {main: colors.navy},
@@ -37,7 +39,10 @@ export const theme = createTheme({
       defaultProps: {variant: 'outlined'},
       styleOverrides: {root: {borderRadius: 15}},
     },
-    MuiDialog: {defaultProps: {fullWidth: true, maxWidth: 'sm'}},
+    MuiDialog: {
+      defaultProps: {fullWidth: true, maxWidth: 'sm'},
+      styleOverrides: {paper: {[PHONE_QUERY]: {width: '100%', margin: 16}}},
+    },
     MuiDialogTitle: {styleOverrides: {root: {fontSize: 18, fontWeight: 600}}},
     MuiDialogActions: {styleOverrides: {root: {padding: '8px 24px 20px'}}},
     MuiOutlinedInput: {

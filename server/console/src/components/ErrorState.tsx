@@ -1,6 +1,8 @@
 import CloudOffIcon from '@mui/icons-material/CloudOff';
 import {Button} from '@mui/material';
+import {hasErrorCode} from '../api/ApiError';
 import {EmptyState} from './EmptyState';
+import {NotFoundState} from './NotFoundState';
 
 interface ErrorStateProps {
   error: Error;
@@ -8,6 +10,9 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({error, onRetry}: ErrorStateProps) {
+  if (hasErrorCode(error, 'NOT_FOUND')) {
+    return <NotFoundState />;
+  }
   return (
     <EmptyState
       icon={<CloudOffIcon />}

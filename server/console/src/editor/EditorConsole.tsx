@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Admin, CustomRoutes, memoryStore, Resource} from 'react-admin';
 import {Route} from 'react-router-dom';
 import {createQueryClient} from '../api/createQueryClient';
+import {NotFoundState} from '../components/NotFoundState';
 import {Dashboard} from './dashboard/Dashboard';
 import {dataProvider} from './data/dataProvider';
 import {i18nProvider} from './i18nProvider';
@@ -20,6 +21,7 @@ export default function EditorConsole() {
     <Admin
       disableTelemetry
       title="Pahiya Console"
+      catchAll={NotFoundState}
       dashboard={Dashboard}
       dataProvider={dataProvider}
       i18nProvider={i18nProvider}

@@ -1,15 +1,16 @@
 import {Typography} from '@mui/material';
-import {DataTable, useRecordContext} from 'react-admin';
+import {useRecordContext} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {formatDateTime, formatIdentifier} from '../../format';
 import {createSelectFilter, searchFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {TextTable} from '../lists/TextTable';
 import {getActorName} from './getActorName';
 
 type AuditEntry = Schemas['StaffAuditEntry'];
 
-const Column = DataTable.Col<AuditEntry>;
+const Column = ListColumn<AuditEntry>;
 
 const AREA_LABELS: Record<string, string> = {
   listings: 'Listings',

@@ -1,14 +1,14 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatDate, formatPhone} from '../../format';
 import {SLOT_LABELS} from '../../labels';
 import {RecordSelect} from '../forms/RecordSelect';
 import {createSelectFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 
-const Column = DataTable.Col<Schemas['StaffBooking']>;
+const Column = ListColumn<Schemas['StaffBooking']>;
 
 const STATUS_LABELS: Record<Schemas['BookingStatus'], string> = {
   requested: 'Requested',

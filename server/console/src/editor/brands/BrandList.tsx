@@ -1,14 +1,14 @@
 import {Link} from '@mui/material';
-import {DataTable} from 'react-admin';
 import {Link as RouterLink} from 'react-router-dom';
 import type {Schemas} from '../../api/apiTypes';
 import {VEHICLE_TYPE_LABELS} from '../../labels';
 import {searchFilter, vehicleTypeFilter} from '../lists/filters';
 import {getFilteredListPath} from '../lists/getFilteredListPath';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 
-const Column = DataTable.Col<Schemas['StaffBrand']>;
+const Column = ListColumn<Schemas['StaffBrand']>;
 
 export function BrandList() {
   return (

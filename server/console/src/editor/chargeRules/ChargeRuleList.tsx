@@ -1,9 +1,9 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {formatDate, formatNumber, formatRupees} from '../../format';
 import {FUEL_LABELS, VEHICLE_TYPE_LABELS} from '../../labels';
 import {STATE_LABELS} from '../data/places';
 import {createSelectFilter, vehicleTypeFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 import {
@@ -14,7 +14,7 @@ import {
 
 type ChargeRule = Required<Schemas['StaffChargeRule']>;
 
-const Column = DataTable.Col<ChargeRule>;
+const Column = ListColumn<ChargeRule>;
 
 const BOUND_FORMATTERS = {
   exShowroomPrice: formatRupees,

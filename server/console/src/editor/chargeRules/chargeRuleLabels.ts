@@ -33,7 +33,7 @@ export const RATE_BASE_LABELS: Record<ChargeRule['rateBase'], string> = {
 };
 
 export const CONFIDENCE_LABELS: Record<ChargeRule['confidence'], string> = {
-  sourced: 'Official source',
+  sourced: 'Published source',
   derived: 'Derived',
   secondHand: 'Second-hand',
   unverified: 'Unverified',

@@ -20,7 +20,10 @@ export function Dashboard() {
             <Box
               sx={{
                 display: 'grid',
-                gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))',
+                gridTemplateColumns: {
+                  xs: 'repeat(2, 1fr)',
+                  md: 'repeat(4, 1fr)',
+                },
                 gap: 2,
                 mb: 2,
               }}>

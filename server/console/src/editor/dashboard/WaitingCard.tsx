@@ -17,7 +17,7 @@ export function WaitingCard({count, label, actionLabel, to}: WaitingCardProps) {
     <Card
       sx={isWaiting ? {bgcolor: colors.navyRaised, color: 'white'} : undefined}>
       <CardActionArea component={Link} to={to} sx={{height: '100%'}}>
-        <Stack sx={{height: '100%', p: 2.5}}>
+        <Stack sx={{height: '100%', p: {xs: 2, sm: 2.5}}}>
           <Typography
             sx={{
               fontSize: 30,

@@ -1,4 +1,3 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatPhone} from '../../format';
@@ -9,10 +8,11 @@ import {
   searchFilter,
   vehicleTypeFilter,
 } from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 
-const Column = DataTable.Col<Schemas['StaffDealer']>;
+const Column = ListColumn<Schemas['StaffDealer']>;
 
 export function DealerList() {
   return (

@@ -1,4 +1,3 @@
-import {DataTable} from 'react-admin';
 import {apiClient} from '../../api/apiClient';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
@@ -6,10 +5,11 @@ import {UserText} from '../../components/UserText';
 import {formatDateTime} from '../../format';
 import {ActionButton} from '../lists/ActionButton';
 import {createSelectFilter, searchFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 
-const Column = DataTable.Col<Schemas['StaffFeedback']>;
+const Column = ListColumn<Schemas['StaffFeedback']>;
 
 export function FeedbackList() {
   return (

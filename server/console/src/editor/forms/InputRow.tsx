@@ -5,7 +5,7 @@ export const InputRow = styled('div')(({theme}) => ({
   display: 'grid',
   gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))',
   alignItems: 'start',
-  columnGap: theme.spacing(2),
+  gap: theme.spacing(1, 2),
   marginBottom: theme.spacing(1),
   '& .MuiFormControl-root': {marginBlock: 0},
 }));

@@ -36,6 +36,7 @@ export function RecordSelect({
     label,
     validate,
     helperText,
+    noOptionsText: `No ${reference} found`,
     TextFieldProps: {autoFocus},
     // Some makers, such as Honda, are both a car brand and a bike brand.
     optionText: reference === 'brands' ? formatBrand : undefined,

@@ -5,7 +5,7 @@ import {useSession} from '../../api/sessionStore';
 import {signOut} from '../../api/signOut';
 import {Logo} from '../../components/Logo';
 import {formatPhone} from '../../format';
-import {colors} from '../../theme';
+import {colors, PHONE_QUERY} from '../../theme';
 
 export function EditorAppBar() {
   const user = useSession()?.user;
@@ -19,7 +19,12 @@ export function EditorAppBar() {
         <Logo subtitle="Console" />
         <Typography
           noWrap
-          sx={{flex: 1, textAlign: 'right', color: colors.textOnNavy}}>
+          sx={{
+            flex: 1,
+            textAlign: 'right',
+            color: colors.textOnNavy,
+            [PHONE_QUERY]: {visibility: 'hidden'},
+          }}>
           {user && (user.displayName || formatPhone(user.phone))}
         </Typography>
         <Button

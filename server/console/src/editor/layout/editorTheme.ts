@@ -1,5 +1,5 @@
 import {createTheme} from '@mui/material';
-import {colors, theme} from '../../theme';
+import {colors, PHONE_QUERY, theme} from '../../theme';
 
 export const editorTheme = createTheme(theme, {
   sidebar: {width: 216, closedWidth: 0},
@@ -24,6 +24,13 @@ export const editorTheme = createTheme(theme, {
           '& .MuiFormControl-root': {marginBlock: 0},
           '& .filter-field': {width: 190},
           '& .RaFilterFormInput-spacer': {width: 0},
+          [PHONE_QUERY]: {
+            display: 'grid',
+            gridTemplateColumns: 'repeat(2, minmax(0, 1fr))',
+            '& .filter-field': {width: 'auto'},
+            '& .filter-field .MuiFormControl-root': {minWidth: 0},
+            '& .RaFilterFormInput-spacer': {display: 'none'},
+          },
         },
       },
     },
@@ -39,7 +46,6 @@ export const editorTheme = createTheme(theme, {
           '& .RaSimpleFormIterator-action': {
             visibility: 'visible !important',
             whiteSpace: 'nowrap',
-
             marginTop: 0,
           },
           '& .ra-input': {marginLeft: 0},
@@ -56,6 +62,7 @@ export const editorTheme = createTheme(theme, {
             display: 'block',
             minWidth: 0,
             padding: '20px 24px',
+            [PHONE_QUERY]: {padding: 16},
           },
         },
       },

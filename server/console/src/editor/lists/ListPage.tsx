@@ -16,6 +16,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
 import {PageHeader} from '../layout/PageHeader';
+import {stackedTableStyles} from './stackedTableStyles';
 
 interface TableProps extends Pick<DataTableProps, 'expand'> {
   /** Shown when the list is empty without any filter. */
@@ -107,6 +108,7 @@ function ListTable({emptyMessage, rowClick, ...tableProps}: TableProps) {
       <DataTable
         bulkActionButtons={false}
         rowClick={rowClick ?? false}
+        sx={stackedTableStyles}
         {...tableProps}
       />
       <Pagination rowsPerPageOptions={[10, 25, 50]} />

@@ -22,7 +22,7 @@ export function TextTable({headings, rows}: TextTableProps) {
               <TableCell
                 key={cellIndex}
                 sx={{
-                  minWidth: 140,
+                  minWidth: {xs: 80, sm: 140},
                   verticalAlign: 'top',
                   whiteSpace: 'pre-line',
                   overflowWrap: 'anywhere',

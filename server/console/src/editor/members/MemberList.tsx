@@ -1,16 +1,17 @@
 import AddIcon from '@mui/icons-material/Add';
 import {Button} from '@mui/material';
 import {useState} from 'react';
-import {DataTable, required, TextInput} from 'react-admin';
+import {required, TextInput} from 'react-admin';
 import {apiClient} from '../../api/apiClient';
 import type {Schemas} from '../../api/apiTypes';
 import {useSession} from '../../api/sessionStore';
 import {formatPhone} from '../../format';
 import {FormDialog} from '../forms/FormDialog';
 import {ActionButton} from '../lists/ActionButton';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 
-const Column = DataTable.Col<Schemas['StaffMember']>;
+const Column = ListColumn<Schemas['StaffMember']>;
 
 export function MemberList() {
   const ownId = useSession()?.user.id;

@@ -1,4 +1,3 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatDate, formatRupees} from '../../format';
@@ -8,11 +7,12 @@ import {
   searchFilter,
   vehicleTypeFilter,
 } from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 import {BODY_TYPE_LABELS, MODEL_STATUS_LABELS} from './modelLabels';
 
-const Column = DataTable.Col<Schemas['StaffModel']>;
+const Column = ListColumn<Schemas['StaffModel']>;
 
 export function ModelList() {
   return (

@@ -1,15 +1,15 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatDate, formatNumber, formatRupees} from '../../format';
 import {CITY_LABELS} from '../data/places';
 import {RecordSelect} from '../forms/RecordSelect';
 import {createSelectFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 import {formatListingTitle} from './formatListingTitle';
 
-const Column = DataTable.Col<Schemas['StaffListingSummary']>;
+const Column = ListColumn<Schemas['StaffListingSummary']>;
 
 const STATUS_LABELS: Record<Schemas['ListingStatus'], string> = {
   pending: 'Pending',

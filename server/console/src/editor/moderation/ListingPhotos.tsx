@@ -47,7 +47,10 @@ export function ListingPhotos({photoUrls}: {photoUrls: string[]}) {
           </ButtonBase>
         ))}
         {photoCount > 1 && (
-          <Typography variant="caption" color="textSecondary" sx={{ml: 'auto'}}>
+          <Typography
+            variant="caption"
+            color="textSecondary"
+            sx={{ml: 'auto', display: {xs: 'none', sm: 'block'}}}>
             Arrow keys change the photo
           </Typography>
         )}

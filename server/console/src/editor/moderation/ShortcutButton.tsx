@@ -1,4 +1,5 @@
 import {Button, styled, type ButtonProps} from '@mui/material';
+import {PHONE_QUERY} from '../../theme';
 import {useShortcut} from './useShortcut';
 
 interface ShortcutButtonProps extends ButtonProps {
@@ -38,4 +39,5 @@ const KeyLabel = styled('kbd')({
   fontSize: 11,
   lineHeight: '18px',
   opacity: 0.8,
+  [PHONE_QUERY]: {display: 'none'},
 });

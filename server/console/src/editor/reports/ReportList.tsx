@@ -1,11 +1,11 @@
 import {Link, Stack, Typography} from '@mui/material';
-import {DataTable} from 'react-admin';
 import {Link as RouterLink} from 'react-router-dom';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {UserText} from '../../components/UserText';
 import {formatDateTime} from '../../format';
 import {createSelectFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {Photo} from '../lists/Photo';
 import {RecordSummary} from '../lists/RecordSummary';
@@ -13,7 +13,7 @@ import {ReportActions} from './ReportActions';
 
 type Report = Schemas['StaffReport'];
 
-const Column = DataTable.Col<Report>;
+const Column = ListColumn<Report>;
 
 const STATUS_LABELS: Record<Report['status'], string> = {
   open: 'Open',
@@ -56,6 +56,7 @@ export function ReportList() {
       <Column
         source="createdAt"
         label="Report"
+        cellClassName="fullWidthCell"
         render={report => (
           <>
             <RecordSummary

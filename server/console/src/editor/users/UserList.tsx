@@ -1,16 +1,16 @@
 import {Link} from '@mui/material';
-import {DataTable} from 'react-admin';
 import {Link as RouterLink} from 'react-router-dom';
 import type {Schemas} from '../../api/apiTypes';
 import {StatusChip} from '../../components/StatusChip';
 import {formatCount, formatDate} from '../../format';
 import {createSelectFilter, searchFilter} from '../lists/filters';
 import {getFilteredListPath} from '../lists/getFilteredListPath';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 import {SuspensionButton} from './SuspensionButton';
 
-const Column = DataTable.Col<Schemas['StaffUser']>;
+const Column = ListColumn<Schemas['StaffUser']>;
 
 export function UserList() {
   return (

@@ -1,13 +1,13 @@
-import {DataTable} from 'react-admin';
 import type {Schemas} from '../../api/apiTypes';
 import {formatRupees} from '../../format';
 import {FUEL_LABELS, TRANSMISSION_LABELS} from '../../labels';
 import {RecordSelect} from '../forms/RecordSelect';
 import {brandFilter, createSelectFilter, searchFilter} from '../lists/filters';
+import {ListColumn} from '../lists/ListColumn';
 import {ListPage} from '../lists/ListPage';
 import {RecordSummary} from '../lists/RecordSummary';
 
-const Column = DataTable.Col<Schemas['StaffVariant']>;
+const Column = ListColumn<Schemas['StaffVariant']>;
 
 export function VariantList() {
   return (

@@ -24,7 +24,7 @@ export function ListingRowContent({listing}: ListingRowContentProps) {
           {listing.priceLabel === 'good' && <PriceLabelBadge label="good" />}
         </View>
         <AppText variant="caption" color="textSecondary">
-          {`${labels.distance} · ${labels.fuel}`}
+          {isNarrow ? labels.distance : `${labels.distance} · ${labels.fuel}`}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {labels.cityName}

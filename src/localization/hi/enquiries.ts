@@ -16,7 +16,7 @@ export const enquiries: Translation<typeof english> = {
   },
   browseUsed: 'पुरानी कारें देखें',
   openMyListings: 'मेरे विज्ञापन देखें',
-  unnamedUser: 'Pahiya यूज़र',
+  unnamedUser: 'पहिया यूज़र',
   dealer: 'डीलर',
   listingInReview: 'विज्ञापन की जाँच चल रही है',
   ownPreview: 'आप: {{message}}',

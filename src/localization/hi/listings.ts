@@ -59,7 +59,7 @@ export const listings: Translation<typeof english> = {
     description: 'विक्रेता की ओर से',
     unnamedSeller: 'विक्रेता',
     phoneVerified: 'फ़ोन वेरिफ़ाइड',
-    memberSince: '{{month}} से Pahiya पर',
+    memberSince: '{{month}} से पहिया पर',
     model: '{{name}} के स्पेसिफ़िकेशन और रिव्यू',
     safetyTitle: 'सावधानी से खरीदें',
     safetyMessage:

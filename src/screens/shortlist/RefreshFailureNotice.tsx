@@ -16,7 +16,12 @@ export function RefreshFailureNotice({onRetry}: {onRetry: () => void}) {
         style={styles.text}>
         {t('shortlist.refreshFailed')}
       </AppText>
-      <IconButton icon="refresh" color="accent" label={t('common.retry')} onPress={onRetry} />
+      <IconButton
+        icon="refresh"
+        color="accent"
+        label={t('common.retry')}
+        onPress={onRetry}
+      />
     </View>
   );
 }

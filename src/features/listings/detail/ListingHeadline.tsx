@@ -12,9 +12,9 @@ import {ListingStatusNotice} from './ListingStatusNotice';
 /** A longer title is set smaller, so that the price stays in view. */
 const LARGE_TITLE_MAX_LENGTH = 50;
 const FACT_GAP = 6;
-/** At normal text size, both pairs fit on one row of a 7-inch tablet's detail pane. */
-const FIRST_PAIR_MIN_WIDTH = 134;
-const SECOND_PAIR_MIN_WIDTH = 158;
+/** At normal text size, both pairs fit on one row of a 360 dp phone. */
+const FIRST_PAIR_MIN_WIDTH = 148;
+const SECOND_PAIR_MIN_WIDTH = 162;
 
 /** The status, title, price and key facts. */
 export function ListingHeadline({listing}: ListingProps) {
@@ -27,7 +27,11 @@ export function ListingHeadline({listing}: ListingProps) {
     <View style={styles.container}>
       <ListingStatusNotice listing={listing} />
       <View>
-        <AppText role="heading" variant={labels.title.length > LARGE_TITLE_MAX_LENGTH ? 'section' : 'title'}>
+        <AppText
+          role="heading"
+          variant={
+            labels.title.length > LARGE_TITLE_MAX_LENGTH ? 'section' : 'title'
+          }>
           {labels.title}
         </AppText>
         <View style={styles.priceRow}>

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/apiTypes';
 import {AppText} from '../../../components/AppText';
-import {formatRupees} from '../../../domain/formatRupees';
 import {ListingRowLayout} from '../../../features/listings/ListingRowLayout';
 import {ListingStatusBadge} from '../../../features/listings/ListingStatusBadge';
+import {useFormat} from '../../../hooks/useFormat';
 
 interface OwnListingSummaryProps {
   listing: Schemas['ListingSummary'];
@@ -14,11 +14,13 @@ export function OwnListingSummary({
   listing,
   isNarrow = false,
 }: OwnListingSummaryProps) {
+  const {formatRupees, formatShortRupees} = useFormat();
+  const formatPrice = isNarrow ? formatShortRupees : formatRupees;
   return (
     <ListingRowLayout listing={listing} isNarrow={isNarrow}>
       <View style={styles.facts}>
         <AppText weight="semiBold" color="accent">
-          {formatRupees(listing.price)}
+          {formatPrice(listing.price)}
         </AppText>
         <ListingStatusBadge status={listing.status} />
       </View>

@@ -87,7 +87,9 @@ test('an editor gives a table a caption', async ({openConsole}) => {
   const consolePage = await openConsole({phone, path});
 
   await consolePage.getByText('Petrol', {exact: true}).click();
-  await consolePage.getByLabel('Table caption').pressSequentially('Engines');
+  await consolePage
+    .getByRole('textbox', {name: 'Table caption'})
+    .pressSequentially('Engines');
   const {bodyHtml} = await saveRecord(consolePage);
 
   expect(bodyHtml).toContain('<table><caption>Engines</caption>');

@@ -25,7 +25,7 @@ export const stackedTableStyles = {
     '& .RaDataTable-expandRow, & .RaDataTable-expandRow > td': {
       display: 'block',
     },
-    '& .RaDataTable-row': {
+    '& .RaDataTable-tbody > .RaDataTable-row': {
       position: 'relative',
       display: 'grid',
       gridTemplateColumns: 'repeat(2, minmax(0, 1fr))',

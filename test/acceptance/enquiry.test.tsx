@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createSignedInDevice} from '../support/createSignedInDevice';
 import {renderApp} from '../support/renderApp';
 import {signInOverHttp} from '../support/signInOverHttp';
@@ -14,12 +14,14 @@ test('a buyer contacts a seller and is warned about a request for an advance', a
   fireEvent.press(await screen.findByRole('button', {name: 'Contact seller'}));
   fireEvent.press(await screen.findByText('Is it still available?'));
   await screen.findByLabelText('Chat options');
-  const {data: inbox} = await seller.client.get('/enquiries');
+  const {data: inbox} = await act(() => seller.client.get('/enquiries'));
 
-  await seller.client.post(`/enquiries/${inbox.items[0].id}/messages`, {
-    messageId: randomUUID(),
-    message: 'Yes. Scan this QR and pay ₹5,000 advance to hold it.',
-  });
+  await act(() =>
+    seller.client.post(`/enquiries/${inbox.items[0].id}/messages`, {
+      messageId: randomUUID(),
+      message: 'Yes. Scan this QR and pay ₹5,000 advance to hold it.',
+    }),
+  );
 
   expect(
     await screen.findByText("Don't pay before you see the vehicle"),

@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {startApiServer} from '../../dev/runner/startApiServer';
 import {createFakeDevice} from '../fakes/createFakeDevice';
 import {renderApp} from '../support/renderApp';
@@ -31,7 +31,7 @@ test('a listing sold through one server process changes in an app connected to a
     ]),
   );
 
-  await seller.client.post(`/listings/${listing.id}/mark-sold`);
+  await act(() => seller.client.post(`/listings/${listing.id}/mark-sold`));
 
   // The wait is shorter than the polling interval, so only an event can satisfy it.
   expect(

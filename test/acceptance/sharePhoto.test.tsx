@@ -7,6 +7,7 @@ import {uploadPhoto} from './support/uploadPhoto';
 
 test('check 11: Share in the gallery hands the full-size image to the share sheet', async () => {
   const url = await uploadPhoto(getEditorClient(), '/staff/media');
+  const fullSizeImage = await (await fetch(apiBaseUrl + url)).arrayBuffer();
   const modelId = await createCar({photos: [{url, width: 1600, height: 1000}]});
   const {device} = await renderApp({
     api: {url: apiBaseUrl},
@@ -21,7 +22,6 @@ test('check 11: Share in the gallery hands the full-size image to the share shee
 
   await waitFor(() => expect(device.shareSheet.sharedFiles).toHaveLength(1));
   const [sharedFile] = device.shareSheet.sharedFiles;
-  const fullSizeImage = await (await fetch(apiBaseUrl + url)).arrayBuffer();
   expect(sharedFile.mimeType).toBe('image/jpeg');
   expect(sharedFile.bytes).toEqual(Buffer.from(fullSizeImage));
 });

@@ -1,8 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 /** Waits until the button is enabled, then presses it. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+  const button = await screen.findByRole('button', {name, disabled: false});
+  // The asynchronous act() also covers the microtasks of an async handler.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function typeText(label: string, text: string) {

@@ -2,7 +2,6 @@ import {once} from 'node:events';
 import {createServer, request as requestUpstream} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
-import './jest/allowUpdatesOutsideAct';
 
 export interface FakeRequest {
   /** Method and path: `GET /models`. */

@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const preset = require('@react-native/jest-preset');
 
 /** Packages that publish ES modules, JSX or TypeScript, which Node cannot load. */
@@ -25,6 +26,7 @@ const sharedConfig = {
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
   setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/support/jest/mockLibraries.ts',
@@ -39,6 +41,11 @@ const sharedConfig = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest leaves one core free, which on two cores means a serial run.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  // With --expose-gc this collects garbage after each file. Otherwise a worker grows
+  // to 2 GB, and freeing that exceeds the 500 ms in which Jest expects it to exit.
+  logHeapUsage: true,
   projects: [
     {
       ...sharedConfig,
@@ -52,10 +59,6 @@ module.exports = {
       testMatch: ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
       globalSetup: '<rootDir>/test/acceptance/support/startServer.ts',
       globalTeardown: '<rootDir>/test/acceptance/support/stopServer.ts',
-      setupFilesAfterEnv: [
-        ...sharedConfig.setupFilesAfterEnv,
-        '<rootDir>/test/support/jest/allowUpdatesOutsideAct.ts',
-      ],
     },
   ],
 };

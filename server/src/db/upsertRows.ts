@@ -2,8 +2,8 @@ import {getTableColumns} from 'drizzle-orm';
 import {alias, type PgColumn, type PgTable} from 'drizzle-orm/pg-core';
 import type {Transaction} from './database.js';
 
-/** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const BATCH_SIZE = 1_000;
+/** Keeps a statement quick to build, and under PostgreSQL's limit of 65,535 parameters. */
+const BATCH_SIZE = 250;
 
 /**
  * Inserts each row, or updates the one with its id. All rows must have the same keys;

@@ -53,7 +53,10 @@ function createUploadRoute<Values>(importer: Importer<Values>): Route {
     bodyParser: csvParser,
     response: importResultSchema,
     async handler({context, user, query: {dryRun = false}, body}) {
-      const {rows, rowErrors, extraHeadings} = readTable(body, importer.format);
+      const {rows, rowErrors, extraHeadings} = await readTable(
+        body,
+        importer.format,
+      );
       if (rows.length === 0 && rowErrors.length === 0) {
         throw createFieldError('body', 'REQUIRED', 'No row follows the header');
       }

@@ -2,6 +2,7 @@ import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {CsvError, parse} from 'csv-parse/sync';
 import {createFieldError} from '../../http/ApiError.js';
 import {createImportError} from '../createImportError.js';
+import {iterateInBatches} from '../iterateInBatches.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -13,10 +14,10 @@ const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]+/g;
  * Splits `content` into trimmed cells, one record for each spreadsheet row. The header
  * is the row with the most known headings, and it decides the delimiter.
  */
-export function readRecords(
+export async function readRecords(
   content: Buffer,
   isKnownHeading: (text: string) => boolean,
-): {records: string[][]; headerIndex: number} {
+): Promise<{records: string[][]; headerIndex: number}> {
   // The WHATWG decode algorithm: a byte order mark overrides UTF-8.
   const text = legacyHookDecode(content, 'utf-8');
   const [header] = DELIMITERS.flatMap(delimiter =>
@@ -24,7 +25,7 @@ export function readRecords(
       (cells, index) => ({
         delimiter,
         index,
-        headingCount: cells.filter(isKnownHeading).length,
+        headingCount: cells.map(normalizeCell).filter(isKnownHeading).length,
       }),
     ),
   ).sort((left, right) => right.headingCount - left.headingCount);
@@ -54,7 +55,11 @@ export function readRecords(
       {rowNumber: records.length, column: null, message},
     ]);
   }
-  return {records, headerIndex: header.index};
+  const normalizedRecords: string[][] = [];
+  for await (const cells of iterateInBatches(records)) {
+    normalizedRecords.push(cells.map(normalizeCell));
+  }
+  return {records: normalizedRecords, headerIndex: header.index};
 }
 
 /** If `isMalformed` is set, `records` holds the rows before the malformed one. */
@@ -74,7 +79,7 @@ function parseRecords(
       max_record_size: MAX_ROW_BYTES,
       to: maxRecordCount,
       on_record(cells: string[]) {
-        records.push(cells.map(normalizeCell));
+        records.push(cells);
         return null;
       },
     });

@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import type {z} from 'zod';
 import type {RowError} from '../../http/errorSchemas.js';
 import {createImportError} from '../createImportError.js';
+import {iterateInBatches} from '../iterateInBatches.js';
 import {readRecords} from './readRecords.js';
 import {toKeyword} from './textKeys.js';
 
@@ -47,17 +48,17 @@ interface FileColumn {
 }
 
 /** Throws a 422 if the header is unusable, and otherwise collects each row's errors. */
-export function readTable<Values>(
+export async function readTable<Values>(
   content: Buffer,
   format: TableFormat<Values>,
-): Table<Values> {
+): Promise<Table<Values>> {
   const formatColumns = Object.entries<Column>(format.columns);
   const columnsByKeyword = new Map(
     formatColumns.flatMap(([key, {heading, aliases = []}]) =>
       [heading, ...aliases].map(text => [toKeyword(text), {heading, key}]),
     ),
   );
-  const {records, headerIndex} = readRecords(content, text =>
+  const {records, headerIndex} = await readRecords(content, text =>
     columnsByKeyword.has(toKeyword(text)),
   );
   const headings = records[headerIndex] ?? [];
@@ -73,7 +74,7 @@ export function readTable<Values>(
       .filter(({key, heading}) => heading && !key)
       .map(({heading}) => heading),
   };
-  for (const [index, cells] of records.entries()) {
+  for await (const [index, cells] of iterateInBatches(records.entries())) {
     const isRepeatedHeader = isDeepStrictEqual(cells, headings);
     if (index > headerIndex && cells.some(Boolean) && !isRepeatedHeader) {
       readRow(table, format, fileColumns, cells, index + 1);

@@ -7,6 +7,7 @@ import type {TableRow} from '../csv/readTable.js';
 import {toNameKey} from '../csv/textKeys.js';
 import type {Importer} from '../Importer.js';
 import type {DisplayValues, ImportReport} from '../ImportReport.js';
+import {iterateInBatches} from '../iterateInBatches.js';
 import {createCityFinder} from './createCityFinder.js';
 import {dealerFormat, type DealerValues} from './dealerFormat.js';
 
@@ -33,7 +34,7 @@ export const dealerImporter: Importer<DealerValues> = {
     );
     const changedDealers: Dealer[] = [];
 
-    for (const row of rows) {
+    for await (const row of iterateInBatches(rows)) {
       const {rowNumber} = row;
       const {brandNames, cityName, ...values} = row.values;
       const brandIds = resolveBrandIds(row, brandIdsByKey, report);

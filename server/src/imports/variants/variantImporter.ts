@@ -7,6 +7,7 @@ import type {TableRow} from '../csv/readTable.js';
 import {toNameKey} from '../csv/textKeys.js';
 import type {Importer} from '../Importer.js';
 import type {DisplayValues, ImportReport} from '../ImportReport.js';
+import {iterateInBatches} from '../iterateInBatches.js';
 import {extractKeyFacts} from './extractKeyFacts.js';
 import {planModels} from './planModels.js';
 import {
@@ -44,7 +45,7 @@ export const variantImporter: Importer<VariantValues> = {
     );
     const changedVariants: Variant[] = [];
 
-    for (const row of rows) {
+    for await (const row of iterateInBatches(rows)) {
       const {rowNumber, values} = row;
       const model = resolveModel(row);
       const key = getVariantKey(model.id, values);

@@ -36,6 +36,10 @@ export const scenes: Scenes = {
     app.openPath(
       '/research?segment=newCars&bodyType=hatchback&priceBandId=2500000-',
     ),
+  'empty-catalogue': async ({app}) => {
+    await app.stubResponse('/models', {items: [], nextCursor: null});
+    await app.openPath('/research');
+  },
   error: async ({app}) => {
     await app.failRequests('/models');
     await app.openPath('/research');

@@ -26,4 +26,9 @@ export const research = {
   brandsErrorTitle: "Couldn't load brands",
   emptyTitle: {car: 'No cars match', bike: 'No bikes match'},
   emptyMessage: 'Try a wider budget or fewer filters.',
+  noModels: {
+    title: {car: 'No cars yet', bike: 'No bikes yet'},
+    message: 'New models will appear here as soon as they are published.',
+    action: 'Refresh',
+  },
 } as const;

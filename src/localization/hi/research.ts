@@ -29,4 +29,9 @@ export const research: Translation<typeof english> = {
   brandsErrorTitle: 'ब्रांड लोड नहीं हो पाए',
   emptyTitle: {car: 'कोई कार नहीं मिली', bike: 'कोई बाइक नहीं मिली'},
   emptyMessage: 'बजट बढ़ाकर या फ़िल्टर कम करके देखें।',
+  noModels: {
+    title: {car: 'अभी कोई कार नहीं', bike: 'अभी कोई बाइक नहीं'},
+    message: 'नए मॉडल आते ही यहाँ दिखेंगे।',
+    action: 'रीफ़्रेश करें',
+  },
 };

@@ -3,6 +3,7 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/apiTypes';
 import {catalogueApi} from '../../api/catalogueApi';
+import type {MessageStateProps} from '../../components/MessageState';
 import {PagedList} from '../../components/PagedList';
 import {QueryOfflineBanner} from '../../components/QueryOfflineBanner';
 import {TwoPane} from '../../components/TwoPane';
@@ -14,7 +15,7 @@ import {useIsCompactList} from '../../hooks/useIsCompactList';
 import {usePaneSelection} from '../../hooks/usePaneSelection';
 import type {TabParamList} from '../../navigation/routeTypes';
 import {ModelFilterChips} from './ModelFilterChips';
-import {createSelection, toModelFilters} from './modelSelection';
+import {createSelection, hasFilters, toModelFilters} from './modelSelection';
 
 interface NewModelBrowserProps {
   /** Rendered at the top of the list pane. */
@@ -49,6 +50,22 @@ export function NewModelBrowser({
   );
   const {selectedId, openItem} = usePaneSelection(models.data, openModelRoute);
   const isLoading = !models.data && !models.error;
+  const emptyState: MessageStateProps = hasFilters(selection)
+    ? {
+        icon: 'filter-alt-off',
+        title: t(`research.emptyTitle.${vehicleType}`),
+        message: t('research.emptyMessage'),
+        action: {
+          label: t('research.clearFilters'),
+          onPress: () => setSelection(createSelection(vehicleType)),
+        },
+      }
+    : {
+        icon: vehicleType === 'car' ? 'directions-car' : 'two-wheeler',
+        title: t(`research.noModels.title.${vehicleType}`),
+        message: t('research.noModels.message'),
+        action: {label: t('research.noModels.action'), onPress: models.refetch},
+      };
 
   return (
     <TwoPane
@@ -74,15 +91,7 @@ export function NewModelBrowser({
               />
             )}
             errorTitle={t(`research.errorTitle.${vehicleType}`)}
-            emptyState={{
-              icon: 'filter-alt-off',
-              title: t(`research.emptyTitle.${vehicleType}`),
-              message: t('research.emptyMessage'),
-              action: {
-                label: t('research.clearFilters'),
-                onPress: () => setSelection(createSelection(vehicleType)),
-              },
-            }}
+            emptyState={emptyState}
           />
         </>
       }

@@ -34,6 +34,13 @@ export function createSelection(
   };
 }
 
+export function hasFilters(selection: ModelSelection): boolean {
+  const {brandIds, bodyTypes, fuels, priceBandId, status} = selection;
+  return [...brandIds, ...bodyTypes, ...fuels, priceBandId, status].some(
+    Boolean,
+  );
+}
+
 export function toModelFilters(
   vehicleType: Schemas['VehicleType'],
   selection: ModelSelection,

@@ -20,6 +20,25 @@ test('needs one request for its first paint', async () => {
   expect(api.getRequests('GET /brands')).toHaveLength(0);
 });
 
+test('does not blame filters for an empty catalogue', async () => {
+  const api = await startFakeApi({'GET /models': buildPage([])});
+
+  await renderApp({api, path: 'research'});
+
+  expect(await screen.findByText('No cars yet')).toBeOnTheScreen();
+});
+
+test('clears the filters when no model matches them', async () => {
+  const api = await startFakeApi({
+    'GET /models': ({query}) => buildPage(query.bodyType ? [] : [creta]),
+  });
+  await renderApp({api, path: 'research?segment=newCars&bodyType=sedan'});
+
+  await userEvent.press(await screen.findByText('Clear filters'));
+
+  expect(await screen.findByText('Creta')).toBeOnTheScreen();
+});
+
 test('filters by the chosen body type', async () => {
   const api = await startFakeApi({
     'GET /models': ({query}) =>

@@ -54,7 +54,9 @@ export function PhotoGallery({
           )
         }
       />
-      <OfflineNotice message={t('gallery.offline')} />
+      <View style={styles.notice}>
+        <OfflineNotice message={t('gallery.offline')} />
+      </View>
       <View
         style={styles.viewport}
         onLayout={event => setViewport(event.nativeEvent.layout)}>
@@ -91,6 +93,7 @@ export function PhotoGallery({
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.gallery},
   spinner: {width: sizes.touchTarget},
+  notice: {paddingHorizontal: spacing.gutter},
   viewport: {flex: 1, overflow: 'hidden'},
   caption: {
     paddingHorizontal: spacing.gutter,

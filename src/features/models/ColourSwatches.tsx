@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.textSecondary,
   },
-  // Wraps beside the swatches while that much room is left.
-  name: {flexGrow: 1, flexShrink: 1, flexBasis: 70, marginLeft: spacing.xs},
+  name: {flexShrink: 1, marginLeft: spacing.xs, marginVertical: spacing.xs},
 });

@@ -29,6 +29,7 @@ export function ModelTitle({model, onReviewsPress}: ModelTitleProps) {
           <Badge
             tone={model.status === 'upcoming' ? 'accent' : 'neutral'}
             label={summary}
+            style={styles.badge}
           />
         )}
         {model.status === 'launched' && averageStars !== null && (
@@ -43,21 +44,37 @@ export function ModelTitle({model, onReviewsPress}: ModelTitleProps) {
           </Touchable>
         )}
       </View>
-      <AppText variant="section" color="accent">
-        {priceRange}
+      <View style={styles.priceRow}>
+        <AppText variant="section" color="accent" style={styles.price}>
+          {priceRange}
+        </AppText>
         {model.priceMin !== null && (
           <AppText variant="caption" color="textSecondary">
-            {` ${t(`model.priceNote.${model.status}`)}`}
+            {t(`model.priceNote.${model.status}`)}
           </AppText>
         )}
-      </AppText>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  nameRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  name: {flex: 1},
+  // A long name keeps the full width, and the badge or rating moves below it.
+  nameRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: {flexGrow: 1, flexShrink: 1},
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  price: {flexShrink: 1},
+  badge: {alignSelf: 'center', marginVertical: 2},
   // The negative margin keeps the touch target from stretching the row.
   rating: {
     flexDirection: 'row',

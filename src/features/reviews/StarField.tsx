@@ -15,7 +15,7 @@ export function StarField({value, onChange, ...fieldProps}: StarFieldProps) {
   const {t} = useTranslation();
   return (
     <FormField {...fieldProps}>
-      <View role="radiogroup" style={styles.row}>
+      <View role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
         {STAR_VALUES.map(stars => (
           <Touchable
             key={stars}

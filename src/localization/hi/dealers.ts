@@ -2,7 +2,7 @@ import type {dealers as english} from '../en/dealers';
 import type {Translation} from '../Translation';
 
 export const dealers: Translation<typeof english> = {
-  nearYou: 'आपके आस-पास',
+  nearYou: 'आस-पास',
   locating: 'आपकी लोकेशन ढूँढ रहे हैं…',
   loading: 'डीलर ढूँढ रहे हैं…',
   chooseCity: 'शहर चुनें',

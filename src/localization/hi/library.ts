@@ -6,8 +6,8 @@ export const library: Translation<typeof english> = {
   types: {article: 'लेख', brochure: 'ब्रोशर'},
   usage: '{{limit}} में से {{used}}',
   usageLabel: 'इस्तेमाल हुई जगह',
-  itemCount_one: '{{count}} आइटम सेव है',
-  itemCount_other: '{{count}} आइटम सेव हैं',
+  itemCount_one: '{{count}} आइटम',
+  itemCount_other: '{{count}} आइटम',
   deleteItem: '{{title}} हटाएँ',
   deleteAll: 'सब हटाएँ',
   deletion: {

@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   yearRow: {borderTopWidth: 1, borderTopColor: colors.surfaceRaised},
-  year: {width: 30},
+  year: {width: 34},
   amount: {flex: 1, textAlign: 'right'},
 });

@@ -64,6 +64,7 @@ export function ContactFields() {
         maxLength={limits.CreateBookingRequest.phone.maxLength}
         keyboardType="phone-pad"
         autoComplete="tel-national"
+        returnKeyType="done"
         textContentType="telephoneNumber"
         value={phone.field.value}
         onChangeText={phone.field.onChange}

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {listingsApi} from '../../../api/listingsApi';
 import {QueryContent} from '../../../components/QueryContent';
@@ -11,6 +11,7 @@ import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import {POLLING_INTERVAL_MS} from '../../../hooks/QueryState';
 import {useCachedQuery} from '../../../hooks/useCachedQuery';
 import {useIsTwoPane} from '../../../hooks/useIsTwoPane';
+import {sizes} from '../../../theme/metrics';
 import {useWatchedListings} from '../../liveUpdates/useWatchedListings';
 import {ModelSkeleton} from '../../models/ModelSkeleton';
 import {useRecordView} from '../../shortlist/useRecordView';
@@ -59,7 +60,11 @@ export function ListingDetail({
       )}
       <QueryContent
         query={query}
-        skeleton={<ModelSkeleton />}
+        skeleton={
+          <View style={styles.skeleton}>
+            <ModelSkeleton />
+          </View>
+        }
         errorTitle={t('listings.detail.errorTitle')}
         notFoundState={{
           icon: 'visibility-off',
@@ -86,4 +91,12 @@ export function ListingDetail({
   );
 }
 
-const styles = StyleSheet.create({container: {flex: 1}});
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  skeleton: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.detailMaxWidth,
+  },
+});

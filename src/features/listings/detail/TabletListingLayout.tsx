@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
 import {useContainerWidth} from '../../../hooks/useContainerWidth';
-import {radii, spacing} from '../../../theme/metrics';
+import {radii, sizes, spacing} from '../../../theme/metrics';
 import {ShortlistButton} from '../../shortlist/ShortlistButton';
 import {ListingHeadline} from './ListingHeadline';
 import {ListingInformation} from './ListingInformation';
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.gutter,
     width: '100%',
-    maxWidth: 1000,
+    maxWidth: sizes.detailMaxWidth,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.sm,
     paddingBottom: 2 * spacing.gutter,

@@ -15,8 +15,8 @@ test('an open sheet stays at the bottom edge after a rotation', async ({
   app,
   page,
 }) => {
-  await app.openPath('/more');
-  await page.getByRole('button', {name: 'Sign in'}).first().click();
+  await app.openPath('/research');
+  await page.getByRole('button', {name: 'Popular'}).first().click();
   const getSheetEdges = () => getEdges(page.getByRole('dialog'));
   await expect.poll(getSheetEdges).toMatchObject({bottom: LANDSCAPE.height});
 

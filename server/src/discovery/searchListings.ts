@@ -14,10 +14,7 @@ import {getCustomNameVector, listings} from '../db/schema/listings.js';
 import {matchTextQuery, toTextQuery} from '../db/textSearch.js';
 import {matchLiveListings} from '../listings/listingQueries.js';
 import type {ListingSummary} from '../listings/listingSchemas.js';
-import {
-  loadListingSummaries,
-  unnamedListingFields,
-} from '../listings/loadListingSummaries.js';
+import {prepareLiveListingQuery} from '../listings/prepareLiveListingQuery.js';
 import {memoizeByContext} from '../memoizeByContext.js';
 
 const MAX_LISTING_COUNT = 6;
@@ -34,38 +31,27 @@ interface ListingSearch {
   city: string | undefined;
 }
 
-export async function searchListings(
+export function searchListings(
   context: AppContext,
   {modelIds, customNameWords, year, city}: ListingSearch,
 ): Promise<ListingSummary[]> {
-  const now = context.clock.now();
-  const rows = await getStatement(context).execute({
-    modelIds,
-    textQuery: toTextQuery(customNameWords),
-    year,
-    city,
-    now,
-  });
-  return loadListingSummaries(context, rows, now);
+  const textQuery = toTextQuery(customNameWords);
+  return getSearchQuery(context)({modelIds, textQuery, year, city});
 }
 
-const getStatement = memoizeByContext(({db}) =>
-  db
-    .select(unnamedListingFields)
-    .from(listings)
-    .where(
-      sql`${listings.id} = ANY (ARRAY (
-        ${selectIdsByModel(db, matchCity(listings.city))}
-        UNION ALL ${selectIdsByModel(db)}
-        UNION ALL ${selectIdsByCustomName(db)}))`,
-    )
-    .orderBy(
+const getSearchQuery = memoizeByContext(context =>
+  prepareLiveListingQuery(context, 'search_listings', {
+    condition: sql`${listings.id} = ANY (ARRAY (
+      ${selectIdsByModel(context.db, matchCity(listings.city))}
+      UNION ALL ${selectIdsByModel(context.db)}
+      UNION ALL ${selectIdsByCustomName(context.db)}))`,
+    ordering: [
       desc(matchCity(listings.city)),
       isNotNull(listings.modelId),
       desc(listings.postedAt),
-    )
-    .limit(MAX_LISTING_COUNT)
-    .prepare('search_listings'),
+    ],
+    limit: MAX_LISTING_COUNT,
+  }),
 );
 
 /** One short index scan for each model avoids sorting all of their listings. */

@@ -16,12 +16,8 @@ import {
   pageQuerySchema,
   type Page,
 } from '../http/pagination.js';
-import {getBrowseStatements, SORT_ORDERS} from './browseStatements.js';
+import {getBrowseQueries, SORT_ORDERS} from './browseQueries.js';
 import {listingSortSchema, type ListingSummary} from './listingSchemas.js';
-import {
-  loadListingSummaries,
-  type UnnamedListingRow,
-} from './loadListingSummaries.js';
 
 export const listingQuerySchema = pageQuerySchema.extend({
   vehicleType: vehicleTypeSchema.optional(),
@@ -42,11 +38,14 @@ export async function loadListingPage(
   context: AppContext,
   query: z.infer<typeof listingQuerySchema>,
 ): Promise<Page<ListingSummary>> {
-  const now = context.clock.now();
   const {keyName, isDescending} = SORT_ORDERS[query.sort];
-  const getSortKey = (row: UnnamedListingRow): number => Number(row[keyName]);
+  const getSortKey = (listing: ListingSummary): number =>
+    keyName === 'postedAt'
+      ? Date.parse(listing.postedAt ?? '')
+      : listing[keyName];
   const cursor = decodeCursor(query.cursor);
   const parameters = {
+    vehicleType: query.vehicleType,
     city: query.city,
     brandId: query.brandId,
     modelId: query.modelId,
@@ -63,29 +62,28 @@ export async function loadListingPage(
         : cursor?.sortKey,
     cursorId: cursor?.id,
     rowCount: query.limit + 1,
-    now,
   };
+  const runQuery = getBrowseQueries(context)[query.sort];
 
   // The indexes start with the vehicle type, so a query for both merges two scans.
-  const vehicleTypes = query.vehicleType
-    ? [query.vehicleType]
-    : vehicleTypeSchema.options;
-  const statement = getBrowseStatements(context)[query.sort];
-  const scans = await Promise.all(
-    vehicleTypes.map(vehicleType =>
-      statement.execute({...parameters, vehicleType}),
-    ),
-  );
-  const rows = scans.flat().sort((first, second) => {
-    const order =
-      getSortKey(first) - getSortKey(second) || (first.id < second.id ? -1 : 1);
-    return isDescending ? -order : order;
-  });
-  const page = createPage(
-    rows,
+  async function loadBothTypes(): Promise<ListingSummary[]> {
+    const scans = await Promise.all(
+      vehicleTypeSchema.options.map(vehicleType =>
+        runQuery({...parameters, vehicleType}),
+      ),
+    );
+    return scans.flat().sort((first, second) => {
+      const order =
+        getSortKey(first) - getSortKey(second) ||
+        (first.id < second.id ? -1 : 1);
+      return isDescending ? -order : order;
+    });
+  }
+
+  return createPage(
+    await (query.vehicleType ? runQuery(parameters) : loadBothTypes()),
     query.limit,
-    row => row,
-    row => ({sortKey: getSortKey(row), id: row.id}),
+    listing => listing,
+    listing => ({sortKey: getSortKey(listing), id: listing.id}),
   );
-  return {...page, items: await loadListingSummaries(context, page.items, now)};
 }

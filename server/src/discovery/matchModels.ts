@@ -25,6 +25,7 @@ const MIN_PHONETIC_KEY_LENGTH = 2;
 const HINDI_STOP_WORDS = new Set(['कीमत', 'कार', 'बाइक', 'दाम', 'वाली']);
 
 type ScoresByModelId = Map<string, number>;
+type TermScorer = (token: string, term: string) => number;
 
 /**
  * Returns the ids of the best matches for `words`. A fuel or a vehicle type narrows
@@ -61,13 +62,16 @@ function matchNames(index: ModelIndex, words: string[]): string[] {
 }
 
 /**
- * Tries every token, then the tokens joined (`bale no`), then only those that are
- * known, first as typed (`swift vxi price`) and last as corrected (`swfit vxi`).
+ * Tries every token as typed, then as misspelled, then the tokens joined (`bale no`),
+ * then only those that are known, as typed (`swift vxi price`) and as corrected
+ * (`swfit vxi`).
  */
 function matchTokens(index: ModelIdsByTerm, tokens: string[]): string[] {
+  const joinedTokens = tokens.length > 1 ? [tokens.join('')] : [];
   const attempts = [
-    () => scoreEveryToken(index, tokens),
-    () => scoreEveryToken(index, tokens.length > 1 ? [tokens.join('')] : []),
+    () => scoreEveryToken(index, tokens, scorePrefix),
+    () => scoreEveryToken(index, tokens, scorePrefixOrMisspelling),
+    () => scoreEveryToken(index, joinedTokens, scorePrefixOrMisspelling),
     () => scoreKnownTokens(index, tokens),
     () =>
       scoreKnownTokens(
@@ -88,8 +92,9 @@ function matchTokens(index: ModelIdsByTerm, tokens: string[]): string[] {
 function scoreEveryToken(
   index: ModelIdsByTerm,
   tokens: string[],
+  scoreTerm: TermScorer,
 ): ScoresByModelId {
-  const tokenScores = tokens.map(token => scoreToken(index, token));
+  const tokenScores = tokens.map(token => scoreToken(index, token, scoreTerm));
   const modelIds = [...(tokenScores[0]?.keys() ?? [])].filter(id =>
     tokenScores.every(scores => scores.has(id)),
   );
@@ -137,7 +142,11 @@ function correctSpelling(index: ModelIdsByTerm, token: string): string {
   );
 }
 
-function scoreToken(index: ModelIdsByTerm, token: string): ScoresByModelId {
+function scoreToken(
+  index: ModelIdsByTerm,
+  token: string,
+  scoreTerm: TermScorer,
+): ScoresByModelId {
   const scores: ScoresByModelId = new Map();
   for (const term of index.keys()) {
     const score = scoreTerm(token, term);
@@ -151,11 +160,18 @@ function scoreToken(index: ModelIdsByTerm, token: string): ScoresByModelId {
   return scores;
 }
 
-function scoreTerm(token: string, term: string): number {
-  if (term.startsWith(token)) {
-    return term === token ? EXACT_SCORE : PREFIX_SCORE;
+function scorePrefix(token: string, term: string): number {
+  if (!term.startsWith(token)) {
+    return 0;
   }
-  return isMisspelling(token, term) ? MISSPELLING_SCORE : 0;
+  return term === token ? EXACT_SCORE : PREFIX_SCORE;
+}
+
+function scorePrefixOrMisspelling(token: string, term: string): number {
+  return (
+    scorePrefix(token, term) ||
+    (isMisspelling(token, term) ? MISSPELLING_SCORE : 0)
+  );
 }
 
 /** Allows one edit or two swapped letters; in a long token, any two edits. */

@@ -24,19 +24,23 @@ export async function searchModels(
   context: AppContext,
   words: string[],
 ): Promise<ModelSearchResult> {
-  const {rankedModels, index} = await loadSearchableModels(
+  const {modelsById, index} = await loadSearchableModels(
     context,
     await loadCatalogueRevision(context),
   );
-  const matchedIds = new Set(matchModels(index, words));
   const text = words.join(' ');
   const scoreName = ({name}: ModelSummary): number =>
     text.endsWith(name.toLowerCase()) ? 1 : 0;
   return {
-    models: rankedModels
-      .filter(model => matchedIds.has(model.id))
-      .sort((first, second) => scoreName(second) - scoreName(first))
-      .slice(0, MAX_MODEL_COUNT),
+    models: matchModels(index, words)
+      .flatMap(id => modelsById.get(id) ?? [])
+      .sort(
+        (first, second) =>
+          scoreName(second.model) - scoreName(first.model) ||
+          first.rank - second.rank,
+      )
+      .slice(0, MAX_MODEL_COUNT)
+      .map(({model}) => model),
     nonBrandWords: words.filter(word => !index.brandWords.has(word)),
   };
 }
@@ -47,5 +51,10 @@ const loadSearchableModels = memoizeByRevision(async ({db}) => {
     desc(modelPopularityKey),
     models.id,
   );
-  return {rankedModels, index: createModelIndex(rankedModels)};
+  return {
+    modelsById: new Map(
+      rankedModels.map((model, rank) => [model.id, {model, rank}]),
+    ),
+    index: createModelIndex(rankedModels),
+  };
 });

@@ -1,4 +1,5 @@
 import {extname} from 'node:path';
+import {finished} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {z} from 'zod';
 import {assertFound} from '../http/ApiError.js';
@@ -25,7 +26,7 @@ export const getMediaFile = defineRoute({
   }),
   query: z.object({width: createIntegerParameter(1, 10_000).optional()}),
   responseContentType: '*/*',
-  async handler({context, params, query, response}) {
+  async handler({context, params, query, request, response}) {
     const url = `/media/${params.collection}/${params.fileName}`;
     const storedWidth = PHOTO_WIDTHS.find(
       width => width >= (query.width ?? Infinity),
@@ -43,6 +44,8 @@ export const getMediaFile = defineRoute({
           ? LISTING_CACHE_CONTROL
           : EDITORIAL_CACHE_CONTROL,
     });
+    // A response that is queued behind another never hears that its client has left.
+    finished(request, () => file.body.destroy());
     // Phones routinely abandon a download when its row scrolls out of view.
     await pipeline(file.body, response).catch((error: unknown) =>
       context.logger.debug({error}, 'Media download ended early'),

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {connect} from 'node:net';
+import {PassThrough} from 'node:stream';
 import sharp from 'sharp';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {encodePhoto} from '../../src/media/encodePhoto.js';
 import {writePhoto} from '../../src/media/photoStorage.js';
 import {setUpTestServer} from '../support/setUpTestServer.js';
@@ -57,3 +59,28 @@ test.each([`${randomUUID()}.jpg`, '..%2F..%2Fpackage.json'])(
     await server.guest.get(`/media/editorial/${fileName}`).expect(404);
   },
 );
+
+test('closes the file of a request that was still queued when its client left', async () => {
+  const bodies: PassThrough[] = [];
+  const readFile = vi
+    .spyOn(server.context.mediaStore, 'readFile')
+    .mockImplementation(async () => {
+      const body = new PassThrough();
+      bodies.push(body);
+      return {body, sizeBytes: 5};
+    });
+  onTestFinished(() => readFile.mockRestore());
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1');
+  socket.write(
+    `GET /media/editorial/${randomUUID()}.jpg HTTP/1.1\r\nHost: pahiya.test\r\n\r\n`.repeat(
+      2,
+    ),
+  );
+  await expect.poll(() => bodies).toHaveLength(2);
+
+  socket.destroy();
+
+  await expect
+    .poll(() => bodies.map(body => body.destroyed))
+    .toEqual([true, true]);
+});

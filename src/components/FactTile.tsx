@@ -18,7 +18,7 @@ export function FactTile({icon, value, label}: FactTileProps) {
       <AppText
         variant="label"
         weight="semiBold"
-        numberOfLines={1}
+        numberOfLines={2}
         adjustsFontSizeToFit
         style={styles.text}>
         {value}

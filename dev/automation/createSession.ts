@@ -17,7 +17,8 @@ export async function createSession(
   apiUrl: string,
   phone: string,
 ): Promise<Session> {
-  const cachePath = path.join(cacheDirectory, `${phone}.json`);
+  const {port} = new URL(apiUrl);
+  const cachePath = path.join(cacheDirectory, `${port}-${phone}.json`);
   const session =
     (await refreshCachedSession(apiUrl, cachePath)) ??
     (await signInWithOtp(apiUrl, phone));

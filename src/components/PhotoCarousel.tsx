@@ -21,7 +21,6 @@ interface PhotoCarouselProps {
   index: number;
   onIndexChange: (index: number) => void;
   onPhotoPress: (index: number) => void;
-  aspectRatio?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,7 +29,6 @@ export function PhotoCarousel({
   index,
   onIndexChange,
   onPhotoPress,
-  aspectRatio = PHOTO_ASPECT_RATIO,
   style,
 }: PhotoCarouselProps) {
   const {t} = useTranslation();
@@ -67,11 +65,11 @@ export function PhotoCarousel({
   }, [index, width, scrollViewRef, visibleIndex]);
 
   if (photoCount === 0) {
-    return <Photo uri={null} aspectRatio={aspectRatio} style={style} />;
+    return <Photo uri={null} style={style} />;
   }
 
   return (
-    <View onLayout={onLayout} style={[styles.carousel, {aspectRatio}, style]}>
+    <View onLayout={onLayout} style={[styles.carousel, style]}>
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
@@ -92,10 +90,7 @@ export function PhotoCarousel({
             onPress={() => onPhotoPress(pageIndex)}
             style={{width}}>
             {/* Only adjacent pages load, to save mobile data. */}
-            <Photo
-              uri={Math.abs(pageIndex - index) <= 1 ? uri : null}
-              aspectRatio={aspectRatio}
-            />
+            <Photo uri={Math.abs(pageIndex - index) <= 1 ? uri : null} />
           </Touchable>
         ))}
       </Animated.ScrollView>
@@ -110,7 +105,11 @@ export function PhotoCarousel({
 }
 
 const styles = StyleSheet.create({
-  carousel: {overflow: 'hidden', backgroundColor: colors.surfaceRaised},
+  carousel: {
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceRaised,
+  },
   counter: {
     position: 'absolute',
     right: spacing.md,

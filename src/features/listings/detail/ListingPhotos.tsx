@@ -6,17 +6,16 @@ import {useMediaUri} from '../../../hooks/useMediaUri';
 import type {ListingProps} from './ListingProps';
 
 interface ListingPhotosProps extends ListingProps {
-  aspectRatio?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ListingPhotos({listing, ...frameProps}: ListingPhotosProps) {
+export function ListingPhotos({listing, style}: ListingPhotosProps) {
   const navigation = useNavigation();
   const getMediaUri = useMediaUri();
   const [index, setIndex] = useState(0);
   return (
     <PhotoCarousel
-      {...frameProps}
+      style={style}
       uris={listing.photoUrls.map(url => getMediaUri(url, 'hero'))}
       // An edit can remove photos while this view is open.
       index={Math.min(index, listing.photoUrls.length - 1)}

@@ -3,7 +3,6 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BottomActionBar} from '../../../components/BottomActionBar';
 import {DetailHeader} from '../../../components/DetailHeader';
-import {PhotoScrim} from '../../../components/PhotoScrim';
 import {QueryOfflineBanner} from '../../../components/QueryOfflineBanner';
 import {formatListingTitle} from '../../../domain/formatListingTitle';
 import {createListingSnapshot} from '../../../domain/vehicleSnapshot';
@@ -18,7 +17,6 @@ import {ListingPhotos} from './ListingPhotos';
 import type {ListingProps} from './ListingProps';
 import {ShareListingButton} from './ShareListingButton';
 
-const HERO_ASPECT_RATIO = 3 / 2;
 const SOLID_HEADER_MIN_OFFSET = 120;
 
 interface PhoneListingLayoutProps extends ListingProps {
@@ -44,9 +42,8 @@ export function PhoneListingLayout({
         onScroll={({nativeEvent: {contentOffset}}) =>
           setIsHeaderSolid(contentOffset.y >= SOLID_HEADER_MIN_OFFSET)
         }>
-        <View>
-          <ListingPhotos listing={listing} aspectRatio={HERO_ASPECT_RATIO} />
-          <PhotoScrim edge="top" height={1.5 * topInset} />
+        <View style={{paddingTop: topInset}}>
+          <ListingPhotos listing={listing} />
         </View>
         <QueryOfflineBanner query={query} />
         <View style={styles.content}>

@@ -46,6 +46,8 @@ module.exports = {
   // With --expose-gc this collects garbage after each file. Otherwise a worker grows
   // to 2 GB, and freeing that exceeds the 500 ms in which Jest expects it to exit.
   logHeapUsage: true,
+  // A worker that still retains more than this is replaced.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedConfig,
